@@ -1,0 +1,54 @@
+import { getIsoWeekday, type LocalDate } from './dates';
+import { computeAmountMinor } from './money';
+import { getRateMinor } from './rates';
+import type { EntryData, Household, Session, Supplier, SupplierData } from './records';
+
+export const SESSIONS: readonly Session[] = ['morning', 'evening'];
+
+export function getUsualSessions({ sessions }: Pick<SupplierData, 'sessions'>): readonly Session[] {
+  return sessions === 'both' ? SESSIONS : [sessions];
+}
+
+export function getUsualQtyMl(supplier: SupplierData, session: Session): number {
+  if (supplier.sessions === 'both' && session === 'evening') {
+    return supplier.defaultEveningQtyMl ?? supplier.defaultQtyMl;
+  }
+  return supplier.defaultQtyMl;
+}
+
+/** Returns the sessions of the supplier's weekly pattern on `date`, whenever it started. */
+export function getScheduledSessions(supplier: SupplierData, date: LocalDate): readonly Session[] {
+  return supplier.deliveryWeekdays.includes(getIsoWeekday(date)) ? getUsualSessions(supplier) : [];
+}
+
+/** Deliveries are expected only from `scheduleStartDate`, and only while the supplier is active. */
+export function getExpectedSessions(supplier: SupplierData, date: LocalDate): readonly Session[] {
+  const isScheduleInForce = supplier.active && date >= supplier.scheduleStartDate;
+  return isScheduleInForce ? getScheduledSessions(supplier, date) : [];
+}
+
+/** Returns the entry for the supplier's usual quantity, at the rate in force on `date`. */
+export function buildUsualEntry(
+  { rateChanges }: Household,
+  supplier: Supplier,
+  date: LocalDate,
+  session: Session,
+): EntryData {
+  const qtyMl = getUsualQtyMl(supplier, session);
+  const rateMinor = getRateMinor(supplier, rateChanges, date);
+  return {
+    supplierId: supplier.id,
+    date,
+    session,
+    status: 'delivered',
+    qtyMl,
+    rateMinor,
+    amountMinor: computeAmountMinor(qtyMl, rateMinor),
+    isRateOverridden: false,
+    note: '',
+  };
+}
+
+export function convertToNoDelivery(entry: EntryData): EntryData {
+  return { ...entry, status: 'no_delivery', qtyMl: 0, amountMinor: 0 };
+}
