@@ -1,0 +1,19 @@
+import { openSettings } from 'expo-linking';
+import { Share } from 'react-native';
+
+import type { Services } from '@/services/types';
+
+import { notifier } from './notifier';
+import { tokenStore } from './tokenStore';
+
+async function shareText(text: string): Promise<void> {
+  await Share.share({ message: text });
+}
+
+/** The services that the phone's operating system provides. */
+export const deviceServices = {
+  tokenStore,
+  notifier,
+  shareText,
+  openSystemSettings: openSettings,
+} satisfies Partial<Services>;
