@@ -1,0 +1,1 @@
+"""Milk entries: one per supplier, date and session."""

@@ -1,0 +1,1 @@
+"""The currency and reminder times that the phones of an account share."""

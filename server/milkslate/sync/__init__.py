@@ -1,0 +1,1 @@
+"""Versioned writes and cursor-based reads, shared by all record types."""
