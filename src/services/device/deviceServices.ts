@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 
 import type { Services } from '@/services/types';
 
-import { notifier } from './notifier';
+import { createNotifier } from './notifier';
 import { tokenStore } from './tokenStore';
 
 async function shareText(text: string): Promise<void> {
@@ -13,7 +13,7 @@ async function shareText(text: string): Promise<void> {
 /** The services that the phone's operating system provides. */
 export const deviceServices = {
   tokenStore,
-  notifier,
+  notifier: createNotifier(),
   shareText,
   openSystemSettings: openSettings,
 } satisfies Partial<Services>;

@@ -7,15 +7,12 @@ import type { Notifier, PermissionStatus, ScheduledNotification } from '@/servic
 const CHANNEL_ID = 'reminders';
 const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';
 
-// Without a handler, a notification that is due while the app is in the foreground is discarded.
-Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
-});
+const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
 
 async function createChannel(): Promise<void> {
   if (Platform.OS === 'android') {
@@ -79,6 +76,12 @@ async function scheduleNotification(notification: ScheduledNotification): Promis
   });
 }
 
+/** A force stop removes an Android app's alarms, but the library still lists their requests. */
+async function restoreAlarms(notifications: ScheduledNotification[]): Promise<void> {
+  const upcoming = notifications.filter(({ triggerAtMs }) => triggerAtMs > Date.now());
+  await Promise.all(upcoming.map(scheduleNotification));
+}
+
 function subscribeToTaps(listener: () => void): () => void {
   function handleTap() {
     // The library retains the last response, and the next subscriber would receive it again.
@@ -93,11 +96,25 @@ function subscribeToTaps(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-export const notifier: Notifier = {
-  permissionStatus: getPermissionStatus,
-  requestPermission,
-  listScheduled: listScheduledNotifications,
-  schedule: scheduleNotification,
-  cancel: Notifications.cancelScheduledNotificationAsync,
-  subscribeToTaps,
-};
+export function createNotifier(): Notifier {
+  let shouldRestoreAlarms = Platform.OS === 'android';
+
+  // Without a handler, a notification that is due while the app is in the foreground is discarded.
+  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+
+  return {
+    permissionStatus: getPermissionStatus,
+    requestPermission,
+    async listScheduled() {
+      const notifications = await listScheduledNotifications();
+      if (shouldRestoreAlarms) {
+        await restoreAlarms(notifications);
+        shouldRestoreAlarms = false;
+      }
+      return notifications;
+    },
+    schedule: scheduleNotification,
+    cancel: Notifications.cancelScheduledNotificationAsync,
+    subscribeToTaps,
+  };
+}
