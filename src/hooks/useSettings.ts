@@ -1,0 +1,5 @@
+import { useRecordMutation } from './useRecordMutation';
+
+export function useSaveSettings() {
+  return useRecordMutation((repository) => repository.saveSettings);
+}

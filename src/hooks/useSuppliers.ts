@@ -1,0 +1,5 @@
+import { useRecordMutation } from './useRecordMutation';
+
+export function useSaveSupplier() {
+  return useRecordMutation((repository) => repository.saveSupplier);
+}
