@@ -4,20 +4,18 @@ import NetInfo, {
 } from '@react-native-community/netinfo';
 
 import type { Household } from '@/domain/records';
-import {
-  RECORD_TYPES,
-  SETTINGS_ID,
-  type Change,
-  type RecordError,
-  type RecordType,
-} from '@/repositories/types';
+import { RECORD_TYPES, SETTINGS_ID, type Change, type RecordType } from '@/repositories/types';
 import { RECORD_PATHS } from '@/services/api/apiClient';
-import { STATUS_BY_ERROR_CODE } from '@/services/api/ApiError';
 import type { paths } from '@/services/api/schema';
 
-import { buildAuthSession, buildChanges } from './sync/fixtures';
+import {
+  buildAuthSession,
+  buildChanges,
+  buildErrorResponse,
+  type FakeError,
+} from './sync/support/fixtures';
 
-export { TEST_EMAIL } from './sync/fixtures';
+export { TEST_EMAIL } from './sync/support/fixtures';
 
 export const API_URL = 'https://api.example.com';
 export const TEST_CODE = '481906';
@@ -39,14 +37,7 @@ export interface ReceivedRequest {
 
 export type FakeApi = ReturnType<typeof installFakeApi>;
 
-type FakeError = RecordError & { retryAfterSeconds?: number };
 type Handler = (request: ReceivedRequest) => Response | Promise<Response>;
-
-function createErrorResponse({ code, fields, retryAfterSeconds }: FakeError): Response {
-  const headers = retryAfterSeconds ? { 'Retry-After': String(retryAfterSeconds) } : undefined;
-  const status = STATUS_BY_ERROR_CODE[code];
-  return Response.json({ code, message: code, fields }, { status, headers });
-}
 
 async function parseRequest(request: Request): Promise<ReceivedRequest> {
   const { pathname, searchParams } = new URL(request.url);
@@ -71,10 +62,10 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
 
 function signIn({ body }: ReceivedRequest): Response {
   if ('code' in body && String(body.code).replace(/\s/g, '') !== TEST_CODE) {
-    return createErrorResponse({ code: 'invalid_code' });
+    return buildErrorResponse({ code: 'invalid_code' });
   }
   if (!('code' in body) && body.password !== TEST_PASSWORD) {
-    return createErrorResponse({ code: 'invalid_credentials' });
+    return buildErrorResponse({ code: 'invalid_credentials' });
   }
   return Response.json(buildAuthSession(String(body.email).trim().toLowerCase()));
 }
@@ -199,7 +190,7 @@ export function installFakeApi() {
 
     /** Answers `route` with `error` until `restoreRoute`. */
     failRoute(route: Route, error: FakeError): void {
-      overrides.set(route, () => createErrorResponse(error));
+      overrides.set(route, () => buildErrorResponse(error));
     },
 
     /** Leaves requests to `route` unanswered until the returned function is called. */

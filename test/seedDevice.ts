@@ -5,7 +5,7 @@ import { createRecordStorage } from '@/repositories/recordStorage';
 import type { RecordError } from '@/repositories/types';
 import type { TokenStore } from '@/services/types';
 
-import { buildAuthSession, listHouseholdRecords } from './sync/fixtures';
+import { buildAuthSession, listHouseholdRecords } from './sync/support/fixtures';
 
 interface SeedOptions {
   household: Household;

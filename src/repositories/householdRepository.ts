@@ -13,7 +13,12 @@ import type { Database } from './database';
 import { isSameVersion } from './recordData';
 import type { RecordStorage } from './recordStorage';
 import { SETTINGS_ID, type LocalRecord, type RecordKey, type RecordUpdate } from './types';
-import { createPendingRecord, getEditTimestamp, getSuccessorTimestamp } from './versioning';
+import {
+  createPendingRecord,
+  getEditTimestamp,
+  getSuccessorTimestamp,
+  mergeChange,
+} from './versioning';
 
 interface Write {
   previous: LocalRecord | undefined;
@@ -87,7 +92,11 @@ function planUndo(records: RecordStorage, write: Write, isOnlyLocal: boolean): R
     // A tombstone would delete an entry from another device that this one has yet to pull.
     return [write.previous ?? key];
   }
-  return [planSuccessor(current, key, write.previous?.data ?? null).next];
+  const { serverCopy } = current;
+  const restored = serverCopy
+    ? mergeChange(write.previous, { ...key, ...serverCopy })
+    : write.previous;
+  return [planSuccessor(current, key, restored?.data ?? null).next];
 }
 
 /** The user's writes. Each resolves once storage holds it, as a pending record. */

@@ -1,5 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { groupBy } from '@/domain/collections';
+
 import { parseMetadata, parseOwner, type Metadata } from './metadata';
 import {
   createShard,
@@ -22,18 +24,6 @@ import type {
 } from './types';
 
 export type RecordStorage = ReturnType<typeof createRecordStorage>;
-
-/** The groups are in the order of their first items. */
-function groupByShard<Item extends RecordKey>(items: readonly Item[]) {
-  const groups = new Map<string, { type: RecordType; items: Item[] }>();
-  for (const item of items) {
-    const shardKey = getShardKey(item);
-    const group = groups.get(shardKey) ?? { type: item.type, items: [] };
-    group.items.push(item);
-    groups.set(shardKey, group);
-  }
-  return groups;
-}
 
 /**
  * A write-through copy of the stored records: memory changes only after storage has. It is not
@@ -68,16 +58,18 @@ export function createRecordStorage(storage: KeyValueStorage, clock: Clock) {
     return [...state.tables[type].values()].flatMap((shard) => selectRecords(shard, () => true));
   }
 
-  /** Writes one key at a time, in the order of `updates`. A failure keeps the earlier keys. */
+  /** Writes one key at a time, in order of first appearance. A failure keeps the earlier keys. */
   async function writeRecords(updates: readonly RecordUpdate[]): Promise<void> {
     if (!state.owner) {
       throw new Error('writeRecords requires an owner, but no user is signed in');
     }
-    for (const [shardKey, { type, items }] of groupByShard(updates)) {
-      const storedShard = state.tables[type].get(shardKey) ?? createShard(type);
-      const shard = updateShard<RecordType>(storedShard, items);
-      await storage.setItem(shardKey, serializeShard(shard));
-      setShard(shardKey, shard);
+    for (const [type, typeUpdates] of groupBy(updates, (update) => update.type)) {
+      for (const [shardKey, shardUpdates] of groupBy(typeUpdates, getShardKey)) {
+        const storedShard = state.tables[type].get(shardKey) ?? createShard(type);
+        const shard = updateShard<RecordType>(storedShard, shardUpdates);
+        await storage.setItem(shardKey, serializeShard(shard));
+        setShard(shardKey, shard);
+      }
     }
   }
 

@@ -1,3 +1,5 @@
+import { compareStrings } from '@/domain/collections';
+
 import { parseJson } from './parseJson';
 import { pickRecordData } from './recordData';
 import type {
@@ -39,7 +41,7 @@ const SORT_KEYS: { [T in RecordType]: (data: RecordDataByType[T]) => string } = 
 function sortRows<T extends RecordType>(type: T, rows: readonly Row<T>[]): Row<T>[] {
   return rows
     .map((row) => ({ row, sortKey: SORT_KEYS[type](row) + row.id }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
     .map(({ row }) => row);
 }
 

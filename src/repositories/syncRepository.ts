@@ -1,3 +1,5 @@
+import { groupBy } from '@/domain/collections';
+
 import type { Database } from './database';
 import { isSameVersion } from './recordData';
 import type { RecordStorage } from './recordStorage';
@@ -25,8 +27,11 @@ export interface PullResult {
 
 export type SyncRepository = ReturnType<typeof createSyncRepository>;
 
+/** Suppliers are written first, so an interruption leaves no record without its supplier. */
 function mergeChanges(records: RecordStorage, changes: readonly Change[]): Promise<void> {
-  const updates = changes.flatMap((change) => {
+  const changesByType = groupBy(changes, (change) => change.type);
+  const orderedChanges = RECORD_TYPES.flatMap((type) => changesByType.get(type) ?? []);
+  const updates = orderedChanges.flatMap((change) => {
     const local = records.findRecord(change);
     const merged = mergeChange(local, change);
     return merged === local ? [] : merged;

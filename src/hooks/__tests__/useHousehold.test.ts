@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 
 import { buildEntry, buildHousehold, buildSettings } from '@test/factories';
 import { installFakeApi, type FakeApi } from '@test/fakeApi';
-import { advanceTime, renderDataHook, runAction } from '@test/sync/renderDataHook';
+import { advanceTime, renderDataHook, runAction } from '@test/sync/support/renderDataHook';
 
 import { useSaveEntry } from '../useEntries';
 import { useCurrency, useHousehold } from '../useHousehold';

@@ -66,10 +66,10 @@ export function createAuthService({
       if (getAuthSession() !== authSession) {
         return;
       }
-      authSessionStore.setState({ authSession: null });
       try {
         await clearRecords();
       } finally {
+        authSessionStore.setState({ authSession: null });
         await tokenStore.removeToken();
       }
     });
@@ -81,14 +81,13 @@ export function createAuthService({
     }
   }
 
-  /** Signs out on the API's 401. Rejects a response that arrives after `authSession` has ended. */
-  async function sendAuthenticated<Result>(
+  /** Ends `authSession` if the API answers `request` with its own 401. */
+  async function handleUnauthorized<Result>(
     authSession: AuthSession,
-    send: (token: string) => Promise<Result>,
+    request: Promise<Result>,
   ): Promise<Result> {
-    assertActive(authSession);
     try {
-      return await send(authSession.token).finally(() => assertActive(authSession));
+      return await request;
     } catch (error) {
       if (hasErrorCode(error, 'account_deleted')) {
         await endAuthSession(authSession, accountRepository.clearRecords);
@@ -97,6 +96,16 @@ export function createAuthService({
       }
       throw error;
     }
+  }
+
+  /** Rejects, whatever the response, if `authSession` has ended by the time it arrives. */
+  async function sendAuthenticated<Result>(
+    authSession: AuthSession,
+    send: (token: string) => Promise<Result>,
+  ): Promise<Result> {
+    assertActive(authSession);
+    const request = handleUnauthorized(authSession, send(authSession.token));
+    return request.finally(() => assertActive(authSession));
   }
 
   async function signOut(): Promise<void> {
@@ -113,7 +122,7 @@ export function createAuthService({
     if (!authSession) {
       throw new Error('deleteAccount requires an auth session');
     }
-    await sendAuthenticated(authSession, api.deleteAccount);
+    await handleUnauthorized(authSession, api.deleteAccount(authSession.token));
     await endAuthSession(authSession, accountRepository.clearRecords);
   }
 

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { AuthSession } from '@/services/api/apiClient';
+import { ApiError } from '@/services/api/ApiError';
 import type { AuthSessionStore } from '@/stores/authSessionStore';
 import { IDLE_SYNC_STATUS, type SyncStatus } from '@/stores/syncStatusStore';
 
@@ -15,8 +16,12 @@ function createSyncQueue(dependencies: SyncDependencies, authSession: AuthSessio
   const mutex = new Mutex();
   let queuedSync: Promise<void> | null = null;
 
+  function isActive(): boolean {
+    return dependencies.auth.getAuthSession() === authSession;
+  }
+
   function setStatus(status: Partial<SyncStatus>): void {
-    if (dependencies.auth.getAuthSession() === authSession) {
+    if (isActive()) {
       dependencies.syncStatusStore.setState(status);
     }
   }
@@ -28,7 +33,10 @@ function createSyncQueue(dependencies: SyncDependencies, authSession: AuthSessio
       await pullChanges(dependencies, authSession);
       await pushChanges(dependencies, authSession);
       setStatus({ isSyncing: false, hasFailed: false });
-    } catch {
+    } catch (error) {
+      if (isActive() && !(error instanceof ApiError)) {
+        console.warn('Sync failed on the device', error);
+      }
       setStatus({ isSyncing: false, hasFailed: true });
     }
   }
@@ -62,8 +70,10 @@ export function createSyncService(
 
   /** Also uploads the records that the server refused before. */
   async function retrySync(): Promise<void> {
-    await dependencies.syncRepository.requeueFailedRecords();
-    await requestSync();
+    if (queue) {
+      await dependencies.syncRepository.requeueFailedRecords();
+      await requestSync();
+    }
   }
 
   return { requestSync, retrySync };

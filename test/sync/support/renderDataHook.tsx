@@ -5,11 +5,10 @@ import { DataProvider } from '@/contexts/DataContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import type { Household } from '@/domain/records';
 import type { Services, TokenStore } from '@/services/types';
-
-import { buildHousehold } from '../factories';
-import { API_URL } from '../fakeApi';
-import { createFakeTokenStore } from '../fakeTokenStore';
-import { seedSignedInDevice } from '../seedDevice';
+import { buildHousehold } from '@test/factories';
+import { API_URL } from '@test/fakeApi';
+import { createFakeTokenStore } from '@test/fakeTokenStore';
+import { seedSignedInDevice } from '@test/seedDevice';
 
 export function createDataWrapper(tokenStore: TokenStore) {
   // The data layer reads no other service.

@@ -2,8 +2,16 @@ import { v5 } from 'uuid';
 
 import type { Entry, Household, Payment, RateChange, Supplier } from '@/domain/records';
 import { pickRecordData } from '@/repositories/recordData';
-import { SETTINGS_ID, type LocalRecord, type RecordType } from '@/repositories/types';
+import {
+  SETTINGS_ID,
+  type LocalRecord,
+  type RecordError,
+  type RecordType,
+} from '@/repositories/types';
 import type { AuthSession } from '@/services/api/apiClient';
+import { STATUS_BY_ERROR_CODE } from '@/services/api/ApiError';
+
+export type FakeError = RecordError & { retryAfterSeconds?: number };
 
 export const TEST_EMAIL = 'home@example.com';
 export const SEEDED_AT = '2020-01-01T00:00:00.000Z';
@@ -42,4 +50,15 @@ export function listHouseholdRecords(
 /** Returns the records of `household` as the server sends them. */
 export function buildChanges(household: Partial<Household>, updatedAt = SEEDED_AT) {
   return listHouseholdRecords(household, updatedAt).map(({ syncState, ...change }) => change);
+}
+
+export function buildErrorResponse({ code, fields, retryAfterSeconds }: FakeError): Response {
+  const headers = retryAfterSeconds ? { 'Retry-After': String(retryAfterSeconds) } : undefined;
+  const status = STATUS_BY_ERROR_CODE[code];
+  return Response.json({ code, message: code, fields }, { status, headers });
+}
+
+/** Returns a page such as a captive portal or a proxy sends. */
+export function buildHtmlResponse(status: number): Response {
+  return new Response('<html>Sign in to this network</html>', { status });
 }
