@@ -1,7 +1,9 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { radii, sizes, spacing } from '@/constants/layout';
 import { toInstant, toLocalDate, toLocalTime } from '@/domain/dates';
 import { useTheme } from '@/hooks/useTheme';
 import type { DateTimePickerProps } from '@/services/types';
@@ -15,7 +17,8 @@ export function BrowserDateTimePicker({
   onConfirm,
   onDismiss,
 }: DateTimePickerProps) {
-  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const { colors, colorScheme } = useTheme();
   const inputRef = useRef<HTMLInputElement>(null);
   const formatValue = mode === 'date' ? toLocalDate : toLocalTime;
 
@@ -41,20 +44,19 @@ export function BrowserDateTimePicker({
         defaultValue={formatValue(value)}
         min={minimumDate && formatValue(minimumDate)}
         max={maximumDate && formatValue(maximumDate)}
-        style={{ ...inputStyle, color: colors.text, borderColor: colors.inputBorder }}
+        style={{ ...inputStyle, colorScheme, color: colors.text, borderColor: colors.inputBorder }}
       />
-      <Button label="Done" onPress={confirmValue} />
+      <Button label={t('common.done')} onPress={confirmValue} />
     </Sheet>
   );
 }
 
 const inputStyle = {
-  height: 52,
-  marginBottom: 16,
-  padding: '0 16px',
+  height: sizes.field,
+  paddingInline: spacing.lg,
   borderWidth: 1,
   borderStyle: 'solid',
-  borderRadius: 12,
+  borderRadius: radii.control,
   background: 'none',
   font: '17px system-ui',
 };

@@ -1,0 +1,73 @@
+import type { Page } from '@playwright/test';
+
+import { OWNER_KEY } from '@/repositories/storageKeys';
+
+import { createAuthSession, type Account } from './accounts';
+import { API_URL } from './environment';
+import {
+  DEVICE_STATE_KEY,
+  parseDeviceState,
+  type DeviceState,
+} from '../../dev/browser/deviceState';
+
+const BLANK_PAGE_PATH = '/blank.html';
+const METRO_RELOAD_SOCKETS = /\/(hot|message)$/;
+const API_REQUESTS = `${API_URL}/**`;
+
+/** One installation of the app: a browser context with its own storage, clock and network. */
+export class Phone {
+  readonly uncaughtErrors: Error[] = [];
+
+  constructor(readonly page: Page) {
+    page.on('pageerror', (error) => this.uncaughtErrors.push(error));
+  }
+
+  /** Starts the clock at `now`. The app stays closed until `openApp`. */
+  async initialize(now: string): Promise<void> {
+    await this.page.clock.install({ time: now });
+    // A running Metro would otherwise reload the page whenever a source file changes.
+    await this.page.routeWebSocket(METRO_RELOAD_SOCKETS, () => {});
+    // An empty page on the app's origin gives access to its storage.
+    await this.page.route(BLANK_PAGE_PATH, (route) =>
+      route.fulfill({ contentType: 'text/html', body: '' }),
+    );
+    await this.page.goto(BLANK_PAGE_PATH);
+  }
+
+  /** Launches the app at `route`, with the storage that earlier launches left. */
+  async openApp(route = '/'): Promise<void> {
+    await this.page.goto(route);
+  }
+
+  /** Stores what a sign-in stores, then launches the app, which downloads the records. */
+  async openAppSignedIn(account: Account, route = '/'): Promise<void> {
+    const { token, user } = await createAuthSession(account);
+    await this.writeStorageItem(OWNER_KEY, user);
+    await this.updateDeviceState({ token });
+    await this.openApp(route);
+  }
+
+  /** Unlike `context.setOffline`, this leaves the bundle reachable, so the page can reload. */
+  async blockApi(): Promise<void> {
+    await this.page.route(API_REQUESTS, (route) => route.abort('internetdisconnected'));
+  }
+
+  async unblockApi(): Promise<void> {
+    await this.page.unroute(API_REQUESTS);
+  }
+
+  async readDeviceState(): Promise<DeviceState> {
+    const json = await this.page.evaluate((key) => localStorage.getItem(key), DEVICE_STATE_KEY);
+    return parseDeviceState(json);
+  }
+
+  async updateDeviceState(changes: Partial<DeviceState>): Promise<void> {
+    const deviceState = await this.readDeviceState();
+    await this.writeStorageItem(DEVICE_STATE_KEY, { ...deviceState, ...changes });
+  }
+
+  private async writeStorageItem(key: string, value: object): Promise<void> {
+    const item = { key, json: JSON.stringify(value) };
+    await this.page.evaluate(({ key, json }) => localStorage.setItem(key, json), item);
+  }
+}
