@@ -1,5 +1,5 @@
 import { isSameVersion } from './recordData';
-import type { Change, LocalRecord } from './types';
+import type { Change, LocalRecord, RecordVersion } from './types';
 
 export function hasRefusedTimestamp(record: LocalRecord): boolean {
   return record.error?.fields?.updatedAt !== undefined;
@@ -9,7 +9,7 @@ export function hasRefusedTimestamp(record: LocalRecord): boolean {
  * The `updatedAt` of a fill, a recomputed rate or an undo: the earliest one that replaces
  * `previous`. Such a write loses to anything that a user has since saved on another device.
  */
-export function getSuccessorTimestamp(previous: LocalRecord | undefined): string {
+export function getSuccessorTimestamp(previous: RecordVersion | undefined): string {
   const previousMs = previous ? Date.parse(previous.updatedAt) : 0;
   return new Date(previousMs + 1).toISOString();
 }
@@ -17,10 +17,10 @@ export function getSuccessorTimestamp(previous: LocalRecord | undefined): string
 /** The `updatedAt` of a user's edit. It replaces `previous` whatever the clocks say. */
 export function getEditTimestamp(previous: LocalRecord | undefined, serverTimeMs: number): string {
   const now = new Date(serverTimeMs).toISOString();
-  if (!previous || hasRefusedTimestamp(previous) || now > previous.updatedAt) {
-    return now;
-  }
-  return getSuccessorTimestamp(previous);
+  const lastValidVersion =
+    previous && hasRefusedTimestamp(previous) ? previous.serverCopy : previous;
+  const successor = getSuccessorTimestamp(lastValidVersion);
+  return now > successor ? now : successor;
 }
 
 /** Returns the pending record with which `change` replaces `previous`. */
