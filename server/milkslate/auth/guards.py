@@ -14,7 +14,7 @@ def authenticate_request() -> TokenClaims:
     authorization = request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         raise AuthenticationError(ErrorCode.UNAUTHORIZED, "The request has no bearer token.")
-    return verify_token(db.session(), get_config(), authorization.token)
+    return verify_token(db.session.connection(), get_config(), authorization.token)
 
 
 def enforce_ip_rate_limit() -> None:

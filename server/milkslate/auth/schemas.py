@@ -14,6 +14,9 @@ def _normalize_email(value: str) -> str:
         address = validate_email(value.strip(), allow_smtputf8=False, check_deliverability=False)
     except EmailNotValidError as error:
         raise ValidationError(FieldErrorCode.INVALID) from error
+    # The email package decodes an RFC 2047 encoded word, which would redirect the mail.
+    if "=?" in address.local_part:
+        raise ValidationError(FieldErrorCode.INVALID)
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 

@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import Connection, bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from milkslate.accounts.models import User
@@ -35,14 +35,14 @@ def issue_token(session: Session, config: Config, user_id: UUID) -> str:
     return jwt.encode(payload, config.secret_key, TOKEN_ALGORITHM)
 
 
-def verify_token(session: Session, config: Config, token: str) -> TokenClaims:
+def verify_token(connection: Connection, config: Config, token: str) -> TokenClaims:
     """Return the claims of a valid, unrevoked `token`, or raise AuthenticationError."""
     claims = _decode_token(config, token)
     key = {"user_id": claims.user_id, "id": claims.auth_session_id}
-    if session.scalar(_SELECT_AUTH_SESSION_ID, key) is not None:
+    if connection.scalar(_SELECT_AUTH_SESSION_ID, key) is not None:
         return claims
 
-    deleted_at = session.scalar(select(User.deleted_requested_at).where(User.id == claims.user_id))
+    deleted_at = connection.scalar(select(User.deleted_requested_at).filter_by(id=claims.user_id))
     if deleted_at is not None:
         raise AccountDeletedError
     raise AuthenticationError(ErrorCode.UNAUTHORIZED, "The bearer token is revoked.")
