@@ -34,7 +34,7 @@ export const test = base.extend<Fixtures>({
     await providePhone(await context.newPage(), now, provide);
     await context.close();
   },
-  t: ({ locale = 'en' }, provide) => provide(i18n.getFixedT(new Intl.Locale(locale).language)),
+  t: ({ locale }, provide) => provide(i18n.getFixedT(new Intl.Locale(locale ?? 'en').language)),
   captureScreen: ({ page }, provide) => provide((name) => captureScreen(page, name)),
 });
 
