@@ -52,4 +52,6 @@ export interface Services {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   shareText(text: string): Promise<void>;
   openSystemSettings(): Promise<void>;
+  /** Sets the appearance of the platform's own views, such as pickers and the keyboard. */
+  setNativeColorScheme(colorScheme: 'light' | 'dark' | 'unspecified'): void;
 }

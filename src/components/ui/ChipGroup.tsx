@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/layout';
+
+export interface ChipGroupProps {
+  /** `scroll` is one line that extends through the screen's gutter; the others wrap. */
+  layout?: 'wrap' | 'center' | 'scroll';
+  children: ReactNode;
+}
+
+export function ChipGroup({ layout = 'wrap', children }: ChipGroupProps) {
+  if (layout !== 'scroll') {
+    return <View style={[styles.wrap, layout === 'center' && styles.center]}>{children}</View>;
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrap: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  center: { justifyContent: 'center' },
+  scroll: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -spacing.lg,
+    marginVertical: -spacing.xs,
+  },
+  scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,18 @@
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
+
+import type { ColorName } from '@/constants/colors';
+import { useTheme } from '@/hooks/useTheme';
+
+export type IconName = IoniconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control or text beside it carries the label. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps) {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { tones, type Tone } from '@/constants/colors';
+import { radii, sizes } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface TileProps {
+  icon?: IconName;
+  /** Shown when there is no `icon`. */
+  initials?: string;
+  tone?: Tone;
+}
+
+/** The tinted square that leads a row. */
+export function Tile({ icon, initials, tone = 'primary' }: TileProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+
+  return (
+    <View aria-hidden style={[styles.tile, { backgroundColor: colors[background] }]}>
+      {icon ? (
+        <Icon name={icon} color={foreground} />
+      ) : (
+        <Text variant="bodyStrong" color={foreground} allowFontScaling={false} numberOfLines={1}>
+          {initials}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: sizes.tile,
+    height: sizes.tile,
+    borderRadius: radii.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,42 @@
+export const auth = {
+  tagline: 'Your daily milk, all added up.',
+  title: 'Sign in or create an account',
+  subtitle: 'We’ll e-mail you a six-digit code.',
+  promise: 'Free to use. Your records stay private.',
+  email: 'E-mail',
+  invalidEmail: 'Enter an e-mail address, such as name@example.com',
+  sendCode: 'Send code',
+  usePassword: 'Use a password instead',
+  code: 'Six-digit code',
+  codeTitle: 'Enter your code',
+  codeMessage: 'Sent to {{email}}.\nIt works for 10 minutes.',
+  codeIncomplete: 'Enter all six digits',
+  resend: 'Send a new code',
+  resendCountdown: 'Send a new code in {{time}}',
+  codeResent: 'A new code is on its way',
+  passwordTitle: 'Use a password',
+  passwordMessage: 'Sign in, or create an account with a password.',
+  password: 'Password',
+  passwordRequired: 'Enter your password',
+  passwordRule: 'Use {{min}} to {{max}} characters',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  signIn: 'Sign in',
+  signUp: 'Create an account',
+  forgotPassword: 'Forgot password',
+  newPassword: {
+    signUp: 'Choose a password',
+    resetPassword: 'New password',
+  },
+  resetHint: 'Your other phones will need to sign in again.',
+  retained_one:
+    'Sign in as {{email}} again to sync {{count}} change that is waiting on this phone.',
+  retained_other:
+    'Sign in as {{email}} again to sync {{count}} changes that are waiting on this phone.',
+  switchTitle: 'Switch accounts?',
+  switchMessage_one:
+    '{{count}} change made as {{email}} has not synced. Switching accounts removes it for good.',
+  switchMessage_other:
+    '{{count}} changes made as {{email}} have not synced. Switching accounts removes them for good.',
+  switchConfirm: 'Remove and switch',
+};

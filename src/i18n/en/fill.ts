@@ -1,0 +1,26 @@
+export const fill = {
+  notice_one: '{{count}} day is not fully logged',
+  notice_other: '{{count}} days are not fully logged',
+  open: 'Fill in',
+  title: 'Fill in missed days',
+  keepsSaved: 'Entries you already saved stay as they are.',
+  beforeChange: 'After this change, these days are no longer listed as missed.',
+  deliveryCount: '{{count}} deliveries',
+  addUsual: 'Add usual milk · {{amount}}',
+  markNoDelivery: 'Mark as no delivery',
+  skip: 'Continue without filling in',
+  added_one: 'Added usual milk for {{count}} day',
+  added_other: 'Added usual milk for {{count}} days',
+  marked_one: 'Marked no delivery for {{count}} day',
+  marked_other: 'Marked no delivery for {{count}} days',
+  range: {
+    title: 'Log several days',
+    days: 'Days',
+    tooLong: 'Choose at most {{limit}} days at a time',
+    emptyTitle: 'Nothing to fill in',
+    emptyMessage: 'No usual delivery is missing here. Choose other days or suppliers.',
+    notebookWarning:
+      'You added {{name}} on {{date}} with {{balance}} from your notebook. Earlier days may already be in that balance.',
+    changeBalance: 'Change that balance',
+  },
+};

@@ -1,0 +1,18 @@
+export const onboarding = {
+  step: 'Step {{step}} of {{total}}',
+  supplier: {
+    title: 'Who brings your milk?',
+    message: 'You can add more suppliers later.',
+  },
+  schedule: {
+    title: 'What do you usually take?',
+    message: 'We’ll fill this in for you each day.',
+  },
+  reminder: {
+    title: 'Want a daily reminder?',
+    message: 'It stays quiet once you’ve logged the milk.',
+    time: 'Remind me at',
+    accept: 'Turn on reminders',
+    decline: 'Not now',
+  },
+};

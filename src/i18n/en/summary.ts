@@ -1,0 +1,21 @@
+export const summary = {
+  title: 'Summary',
+  spentInMonth: 'Spent in {{month}}',
+  totalMilk: 'Total milk',
+  totalPaid: 'Total paid',
+  openingBalance: 'Opening balance',
+  milk: 'Milk this month',
+  paid: 'Paid',
+  closingBalance: 'Closing balance',
+  laterPayment: 'Paid later: {{amount}} to {{name}} on {{date}}, for {{period}}.',
+  chartTitle: 'Daily litres',
+  chartDescription_one: 'Bar chart. Milk on {{count}} day: {{quantity}} on {{date}}.',
+  chartDescription_other: 'Bar chart. Milk on {{count}} days, the most on {{date}}: {{quantity}}.',
+  weeks: 'Week by week',
+  days: 'Day by day',
+  noPayments: 'No payments this month',
+  empty: {
+    title: 'No milk this month',
+    message: 'Days you log will add up here.',
+  },
+};

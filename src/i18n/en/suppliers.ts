@@ -1,0 +1,35 @@
+export const suppliers = {
+  title: 'Suppliers',
+  add: 'Add a supplier',
+  save: 'Save supplier',
+  saved: 'Supplier saved',
+  name: 'Supplier’s name',
+  namePlaceholder: 'Dairy, shop or person',
+  nameRequired: 'Enter the supplier’s name',
+  rate: 'Rate per litre',
+  usualDelivery: 'Usual delivery',
+  bothSessions: 'Morning and evening',
+  weekdays: 'Delivery days',
+  weekdaysRequired: 'Choose at least one day',
+  notebook: {
+    title: 'Moving from a notebook?',
+    subtitle: 'Add what you owe or paid ahead',
+    owed: 'I owe',
+    paidAhead: 'I paid ahead',
+    hint: 'The balance before the first day you log here.',
+  },
+  archive: {
+    title: 'Archive supplier',
+    subtitle: 'Leaves Today and stays in your history',
+  },
+  restore: {
+    title: 'Restore supplier',
+    subtitle: 'Comes back to Today',
+  },
+  archived: 'Archived',
+  archivedToast: '{{name}} archived',
+  restored: '{{name}} restored',
+  noneArchived: 'No archived suppliers',
+  archivedMessage:
+    'Archived suppliers are hidden from Today and stay in your history and summaries.',
+};

@@ -1,0 +1,21 @@
+export const summary = {
+  title: 'सारांश',
+  spentInMonth: '{{month}} का ख़र्च',
+  totalMilk: 'कुल दूध',
+  totalPaid: 'कुल भुगतान',
+  openingBalance: 'शुरुआती हिसाब',
+  milk: 'इस महीने का दूध',
+  paid: 'भुगतान',
+  closingBalance: 'आख़िरी हिसाब',
+  laterPayment: 'बाद में दिए: {{name}} को {{date}} को {{amount}}, {{period}} के लिए।',
+  chartTitle: 'रोज़ के लीटर',
+  chartDescription_one: 'बार चार्ट। {{count}} दिन दूध आया: {{date}} को {{quantity}}।',
+  chartDescription_other: 'बार चार्ट। {{count}} दिन दूध आया, सबसे ज़्यादा {{date}} को: {{quantity}}।',
+  weeks: 'हफ़्तेवार',
+  days: 'दिनवार',
+  noPayments: 'इस महीने कोई भुगतान नहीं',
+  empty: {
+    title: 'इस महीने कोई दूध नहीं',
+    message: 'जो दिन दर्ज करेंगे, उनका जोड़ यहाँ दिखेगा।',
+  },
+};
