@@ -2,6 +2,9 @@ import { sumBy } from './collections';
 import { MAX_DATE, type LocalDate } from './dates';
 import type { EntryData, Household, PaymentData, Supplier } from './records';
 
+/** The limit on a typed balance or bill. */
+export const MAX_BALANCE_MINOR = 1_000_000_000;
+
 export type BalanceStatus = 'due' | 'advance' | 'settled';
 
 export interface SupplierBalance {
@@ -14,8 +17,7 @@ export interface SupplierBalance {
 export interface BalanceOverview {
   dueMinor: number;
   advanceMinor: number;
-  /** Largest first. */
-  dues: SupplierBalance[];
+  largestDue: SupplierBalance | undefined;
   advances: SupplierBalance[];
 }
 
@@ -47,15 +49,18 @@ export function computeBalanceMinor(
   return supplier.initialBalanceMinor + chargedMinor - paidMinor;
 }
 
-/** Returns the current balances. An archived supplier is listed until its balance is zero. */
+/** An archived supplier is listed until its balance is zero. */
+export function isListedBalance({ supplier, balanceMinor }: SupplierBalance): boolean {
+  return supplier.active || balanceMinor !== 0;
+}
+
 export function listBalances(household: Household): SupplierBalance[] {
   return household.suppliers
     .map((supplier) => ({ supplier, balanceMinor: computeBalanceMinor(household, supplier) }))
-    .filter(({ supplier, balanceMinor }) => supplier.active || balanceMinor !== 0);
+    .filter(isListedBalance);
 }
 
-export function summarizeBalances(household: Household): BalanceOverview {
-  const balances = listBalances(household);
+export function summarizeBalances(balances: readonly SupplierBalance[]): BalanceOverview {
   const advances = balances.filter(({ balanceMinor }) => balanceMinor < 0);
   const dues = balances
     .filter(({ balanceMinor }) => balanceMinor > 0)
@@ -63,7 +68,7 @@ export function summarizeBalances(household: Household): BalanceOverview {
   return {
     dueMinor: sumBy(dues, ({ balanceMinor }) => balanceMinor),
     advanceMinor: sumBy(advances, ({ balanceMinor }) => -balanceMinor),
-    dues,
+    largestDue: dues[0],
     advances,
   };
 }

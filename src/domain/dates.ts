@@ -28,6 +28,10 @@ export function toLocalDate(instant: Date): LocalDate {
   return dayjs(instant).format(DATE_FORMAT);
 }
 
+export function isLocalDate(text: string | undefined): text is LocalDate {
+  return dayjs(text).format(DATE_FORMAT) === text && text >= MIN_DATE && text <= MAX_DATE;
+}
+
 export function toLocalTime(instant: Date): LocalTime {
   return dayjs(instant).format('HH:mm');
 }
@@ -76,6 +80,19 @@ export function isInRange(date: LocalDate, range: DateRange): boolean {
   return date >= range.from && date <= range.to;
 }
 
+export function isSameRange(first: DateRange, second: DateRange): boolean {
+  return first.from === second.from && first.to === second.to;
+}
+
+/** True for the months that can hold records. */
+export function isSelectableMonth(month: Month, today: LocalDate): boolean {
+  return month >= getMonth(MIN_DATE) && month <= getMonth(today);
+}
+
+export function listMonthsOfYear(year: number): Month[] {
+  return Array.from({ length: 12 }, (_, index) => addMonths(`${year}-01`, index));
+}
+
 export function countDays(range: DateRange): number {
   // Noon exists on every date; midnight is skipped where daylight saving starts at 00:00.
   return dayjs(`${range.to}T12:00`).diff(`${range.from}T12:00`, 'day') + 1;
@@ -87,6 +104,18 @@ export function listDates(range: DateRange): LocalDate[] {
     dates.push(date);
   }
   return dates;
+}
+
+/** Splits `range` into weeks that start on Monday. The outer weeks are clipped to it. */
+export function listWeeks(range: DateRange): DateRange[] {
+  const weeks: DateRange[] = [];
+  let from = range.from;
+  while (from <= range.to) {
+    const sunday = getWeekRange(from).to;
+    weeks.push({ from, to: sunday < range.to ? sunday : range.to });
+    from = addDays(sunday, 1);
+  }
+  return weeks;
 }
 
 /** Joins ascending, distinct `dates` into ranges of consecutive days. */

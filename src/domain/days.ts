@@ -3,6 +3,7 @@ import { listDates, type DateRange, type LocalDate } from './dates';
 import { selectEntries, sumEntries, type EntryTotals } from './entries';
 import { getEntryId, type Entry, type EntryData, type Household } from './records';
 import { buildUsualEntry, getExpectedSessions } from './schedule';
+import { selectSuppliers } from './suppliers';
 
 /** `partlyLogged` and `notLogged` apply only to a past day with an expected delivery. */
 export type DayStatus = 'logged' | 'partlyLogged' | 'noDelivery' | 'notLogged' | 'empty';
@@ -15,7 +16,7 @@ export interface DaySummary extends EntryTotals {
   missingEntries: EntryData[];
 }
 
-interface DayQuery {
+export interface DayQuery {
   range: DateRange;
   today: LocalDate;
   supplierId?: string;
@@ -36,7 +37,7 @@ export function summarizeDays(
   household: Household,
   { range, today, supplierId }: DayQuery,
 ): DaySummary[] {
-  const suppliers = household.suppliers.filter(({ id }) => !supplierId || id === supplierId);
+  const suppliers = selectSuppliers(household, supplierId);
   const savedEntries = selectEntries(household, range, supplierId);
   const savedIds = new Set(savedEntries.map((entry) => entry.id));
   const entriesByDate = groupBy(savedEntries, (entry) => entry.date);

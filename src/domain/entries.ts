@@ -1,11 +1,14 @@
 import { sumBy } from './collections';
 import { addDays, type DateRange, type LocalDate } from './dates';
+import { computeAmountMinor } from './money';
 import type { Entry, EntryData, EntryKey, Household } from './records';
 
 export interface EntryTotals {
   totalMl: number;
   totalMinor: number;
 }
+
+type EntrySource = Pick<Household, 'entries'>;
 
 /** Binary search for the index of the first entry dated `date` or later. */
 function findLowerBound(entries: readonly Entry[], date: LocalDate): number {
@@ -25,7 +28,7 @@ function findLowerBound(entries: readonly Entry[], date: LocalDate): number {
 
 /** Returns the entries in `range`, in ascending date order, of one supplier or of all. */
 export function selectEntries(
-  { entries }: Household,
+  { entries }: EntrySource,
   range: DateRange,
   supplierId?: string,
 ): Entry[] {
@@ -35,15 +38,15 @@ export function selectEntries(
 }
 
 export function selectDayEntries(
-  household: Household,
+  source: EntrySource,
   date: LocalDate,
   supplierId?: string,
 ): Entry[] {
-  return selectEntries(household, { from: date, to: date }, supplierId);
+  return selectEntries(source, { from: date, to: date }, supplierId);
 }
 
-export function findEntry(household: Household, key: EntryKey): Entry | undefined {
-  const dayEntries = selectDayEntries(household, key.date, key.supplierId);
+export function findEntry(source: EntrySource, key: EntryKey): Entry | undefined {
+  const dayEntries = selectDayEntries(source, key.date, key.supplierId);
   return dayEntries.find((entry) => entry.session === key.session);
 }
 
@@ -52,4 +55,17 @@ export function sumEntries(entries: readonly EntryData[]): EntryTotals {
     totalMl: sumBy(entries, (entry) => entry.qtyMl),
     totalMinor: sumBy(entries, (entry) => entry.amountMinor),
   };
+}
+
+/** Returns `entry` with `qtyMl` and the status and amount that follow. Zero is no delivery. */
+export function applyQuantity(
+  entry: Omit<EntryData, 'qtyMl' | 'status' | 'amountMinor'>,
+  qtyMl: number,
+): EntryData {
+  const status = qtyMl > 0 ? 'delivered' : 'no_delivery';
+  return { ...entry, qtyMl, status, amountMinor: computeAmountMinor(qtyMl, entry.rateMinor) };
+}
+
+export function applyRate(entry: EntryData, rateMinor: number): EntryData {
+  return applyQuantity({ ...entry, rateMinor }, entry.qtyMl);
 }

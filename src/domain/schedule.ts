@@ -1,9 +1,23 @@
 import { getIsoWeekday, type LocalDate } from './dates';
-import { computeAmountMinor } from './money';
+import { applyQuantity } from './entries';
 import { getRateMinor } from './rates';
-import type { EntryData, Household, Session, Supplier, SupplierData } from './records';
+import type {
+  EntryData,
+  Household,
+  Session,
+  Supplier,
+  SupplierData,
+  SupplierSessions,
+} from './records';
 
 export const SESSIONS: readonly Session[] = ['morning', 'evening'];
+export const SUPPLIER_SESSIONS: readonly SupplierSessions[] = [...SESSIONS, 'both'];
+
+const EVENING_START_HOUR = 15;
+
+export function getSessionAt(instant: Date): Session {
+  return instant.getHours() < EVENING_START_HOUR ? 'morning' : 'evening';
+}
 
 export function getUsualSessions({ sessions }: Pick<SupplierData, 'sessions'>): readonly Session[] {
   return sessions === 'both' ? SESSIONS : [sessions];
@@ -34,21 +48,9 @@ export function buildUsualEntry(
   date: LocalDate,
   session: Session,
 ): EntryData {
-  const qtyMl = getUsualQtyMl(supplier, session);
   const rateMinor = getRateMinor(supplier, rateChanges, date);
-  return {
-    supplierId: supplier.id,
-    date,
-    session,
-    status: 'delivered',
-    qtyMl,
-    rateMinor,
-    amountMinor: computeAmountMinor(qtyMl, rateMinor),
-    isRateOverridden: false,
-    note: '',
-  };
-}
-
-export function convertToNoDelivery(entry: EntryData): EntryData {
-  return { ...entry, status: 'no_delivery', qtyMl: 0, amountMinor: 0 };
+  return applyQuantity(
+    { supplierId: supplier.id, date, session, rateMinor, isRateOverridden: false, note: '' },
+    getUsualQtyMl(supplier, session),
+  );
 }

@@ -1,0 +1,80 @@
+import { MAX_DATE, MIN_DATE, type DateRange, type LocalDate } from './dates';
+import { selectEntries } from './entries';
+import { compareNewestFirst, sumPayments } from './payments';
+import { getPresetRange } from './rangePresets';
+import type { Household, Payment, PaymentData, PaymentMethod, Supplier } from './records';
+
+export interface PaymentSuggestion {
+  /** Null for the full balance. */
+  throughDate: LocalDate | null;
+  amountMinor: number;
+  /** Null if only the initial balance is unpaid. */
+  period: DateRange | null;
+}
+
+/** Returns `household` without the payment being edited, for the functions below. */
+export function excludePayment(household: Household, paymentId: string): Household {
+  return { ...household, payments: household.payments.filter(({ id }) => id !== paymentId) };
+}
+
+function selectSupplierPayments({ payments }: Household, supplierId: string): Payment[] {
+  return payments.filter((payment) => payment.supplierId === supplierId);
+}
+
+/** Offers the charges through `throughDate` minus all payments, which pay the oldest days first. */
+function buildSuggestion(
+  household: Household,
+  supplier: Supplier,
+  throughDate: LocalDate | null,
+): PaymentSuggestion {
+  const range = { from: MIN_DATE, to: throughDate ?? MAX_DATE };
+  const paidMinor = sumPayments(selectSupplierPayments(household, supplier.id));
+  let amountMinor = supplier.initialBalanceMinor - paidMinor;
+  const unpaidDates: LocalDate[] = [];
+
+  for (const entry of selectEntries(household, range, supplier.id)) {
+    amountMinor += entry.amountMinor;
+    if (amountMinor > 0 && entry.amountMinor > 0) {
+      unpaidDates.push(entry.date);
+    }
+  }
+
+  const from = unpaidDates[0];
+  const to = throughDate ?? unpaidDates.at(-1);
+  return { throughDate, amountMinor, period: from && to ? { from, to } : null };
+}
+
+/** Returns the full balance and the dues up to last week and last month, if positive and distinct. */
+export function listPaymentSuggestions(
+  household: Household,
+  supplier: Supplier,
+  today: LocalDate,
+): PaymentSuggestion[] {
+  const throughDates = [
+    null,
+    getPresetRange('lastWeek', today).to,
+    getPresetRange('lastMonth', today).to,
+  ];
+  const suggestions: PaymentSuggestion[] = [];
+
+  for (const throughDate of throughDates) {
+    const suggestion = buildSuggestion(household, supplier, throughDate);
+    const isRepeated = suggestions.some((other) => other.amountMinor === suggestion.amountMinor);
+    if (suggestion.amountMinor > 0 && !isRepeated) {
+      suggestions.push(suggestion);
+    }
+  }
+  return suggestions;
+}
+
+/** Returns the method of the supplier's latest payment, or cash before the first. */
+export function getLastMethod(household: Household, supplierId: string): PaymentMethod {
+  const [latestPayment] = selectSupplierPayments(household, supplierId).sort(compareNewestFirst);
+  return latestPayment?.method ?? 'cash';
+}
+
+export function hasDuplicatePayment(household: Household, payment: PaymentData): boolean {
+  return selectSupplierPayments(household, payment.supplierId).some(
+    (other) => other.date === payment.date && other.amountMinor === payment.amountMinor,
+  );
+}

@@ -1,0 +1,40 @@
+import { addDays, MAX_DATE, type LocalDate } from './dates';
+import { applyRate, selectEntries, sumEntries } from './entries';
+import { getRateMinor } from './rates';
+import type { EntryData, Household, RateChangeData, Supplier } from './records';
+
+export interface Repricing {
+  /** The saved deliveries whose rate would change, at the new rate. */
+  entries: EntryData[];
+  balanceChangeMinor: number;
+}
+
+function getLastDateInForce({ rateChanges }: Household, change: RateChangeData): LocalDate {
+  const nextChange = rateChanges.find(
+    (other) => other.supplierId === change.supplierId && other.effectiveFrom > change.effectiveFrom,
+  );
+  return nextChange ? addDays(nextChange.effectiveFrom, -1) : MAX_DATE;
+}
+
+/** Applies `change` to saved entries, up to the next rate change. A rate set by hand stays. */
+export function planRepricing(household: Household, change: RateChangeData): Repricing {
+  const range = { from: change.effectiveFrom, to: getLastDateInForce(household, change) };
+  const savedEntries = selectEntries(household, range, change.supplierId)
+    .filter((entry) => entry.status === 'delivered' && !entry.isRateOverridden)
+    .filter((entry) => entry.rateMinor !== change.ratePerLitreMinor);
+  const entries = savedEntries.map((entry) => applyRate(entry, change.ratePerLitreMinor));
+
+  return {
+    entries,
+    balanceChangeMinor: sumEntries(entries).totalMinor - sumEntries(savedEntries).totalMinor,
+  };
+}
+
+/** Returns the rate that takes the place of `change` once it is removed. */
+export function getPrecedingRateMinor(
+  { rateChanges }: Household,
+  supplier: Supplier,
+  change: RateChangeData,
+): number {
+  return getRateMinor(supplier, rateChanges, addDays(change.effectiveFrom, -1));
+}

@@ -1,0 +1,88 @@
+import { ISO_WEEKDAYS, toLocalDate, type LocalDate } from './dates';
+import type { SupplierData } from './records';
+
+export type SupplierDetails = Pick<
+  SupplierData,
+  'name' | 'ratePerLitreMinor' | 'initialBalanceMinor'
+>;
+
+export type SupplierSchedule = Pick<
+  SupplierData,
+  'sessions' | 'defaultQtyMl' | 'defaultEveningQtyMl' | 'deliveryWeekdays'
+>;
+
+/** `SupplierDetails` as typed into the form. */
+export interface SupplierDetailsInput {
+  name: string;
+  ratePerLitreMinor: string;
+  /** Empty for none. */
+  initialBalanceMinor: string;
+  isPaidAhead: boolean;
+}
+
+/** `SupplierSchedule` as typed into the form. */
+export interface SupplierScheduleInput extends Pick<SupplierData, 'sessions' | 'deliveryWeekdays'> {
+  defaultQtyMl: string;
+  defaultEveningQtyMl: string;
+}
+
+export const NEW_SUPPLIER_DETAILS: SupplierDetails = {
+  name: '',
+  ratePerLitreMinor: 0,
+  initialBalanceMinor: 0,
+};
+
+export const NEW_SUPPLIER_SCHEDULE: SupplierSchedule = {
+  sessions: 'morning',
+  defaultQtyMl: 1000,
+  defaultEveningQtyMl: null,
+  deliveryWeekdays: ISO_WEEKDAYS,
+};
+
+export function createSupplier(
+  details: SupplierDetails,
+  schedule: SupplierSchedule,
+  now: Date,
+): SupplierData {
+  return {
+    ...details,
+    ...schedule,
+    active: true,
+    scheduleStartDate: toLocalDate(now),
+    createdAt: now.toISOString(),
+  };
+}
+
+/** True if other deliveries are expected under `schedule`. A change of quantity does not count. */
+export function changesExpectedDeliveries(
+  supplier: SupplierData,
+  schedule: SupplierSchedule,
+): boolean {
+  return (
+    supplier.sessions !== schedule.sessions ||
+    supplier.deliveryWeekdays.join() !== schedule.deliveryWeekdays.join()
+  );
+}
+
+/** Keeps `ratePerLitreMinor`, which is the rate before the first rate change. */
+export function updateSupplier(
+  supplier: SupplierData,
+  details: SupplierDetails,
+  schedule: SupplierSchedule,
+  today: LocalDate,
+): SupplierData {
+  return {
+    ...supplier,
+    ...schedule,
+    name: details.name,
+    initialBalanceMinor: details.initialBalanceMinor,
+    scheduleStartDate: changesExpectedDeliveries(supplier, schedule)
+      ? today
+      : supplier.scheduleStartDate,
+  };
+}
+
+/** Deliveries are expected again from `today`, not for the time in the archive. */
+export function restoreSupplier(supplier: SupplierData, today: LocalDate): SupplierData {
+  return { ...supplier, active: true, scheduleStartDate: today };
+}
