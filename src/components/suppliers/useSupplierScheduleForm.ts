@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { SUPPLIER_SESSIONS } from '@/domain/schedule';
+import type { SupplierSchedule, SupplierScheduleInput } from '@/domain/supplierEditing';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useFormatter } from '@/hooks/useFormatter';
+
+const SUGGESTED_EVENING_QTY_ML = 500;
+
+export type SupplierScheduleForm = UseFormReturn<SupplierScheduleInput, unknown, SupplierSchedule>;
+
+function clearHiddenQuantity(input: SupplierScheduleInput) {
+  return {
+    ...input,
+    defaultEveningQtyMl: input.sessions === 'both' ? input.defaultEveningQtyMl : null,
+  };
+}
+
+/** Starts from `draft` if there is one, and from `schedule` otherwise. */
+export function useSupplierScheduleForm(
+  schedule: SupplierSchedule,
+  draft?: SupplierScheduleInput,
+): SupplierScheduleForm {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { quantitySchema } = useFieldSchemas();
+
+  const outputSchema = z.object({
+    sessions: z.enum(SUPPLIER_SESSIONS),
+    defaultQtyMl: quantitySchema,
+    defaultEveningQtyMl: quantitySchema.nullable(),
+    deliveryWeekdays: z.array(z.number()).min(1, t('suppliers.weekdaysRequired')),
+  });
+
+  return useForm<SupplierScheduleInput, unknown, SupplierSchedule>({
+    resolver: zodResolver(z.transform(clearHiddenQuantity).pipe(outputSchema)),
+    defaultValues: draft ?? {
+      sessions: schedule.sessions,
+      defaultQtyMl: formatNumber(schedule.defaultQtyMl),
+      defaultEveningQtyMl: formatNumber(schedule.defaultEveningQtyMl ?? SUGGESTED_EVENING_QTY_ML),
+      deliveryWeekdays: schedule.deliveryWeekdays,
+    },
+  });
+}
