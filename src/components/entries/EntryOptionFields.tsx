@@ -1,0 +1,49 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormMoneyField } from '@/components/ui/FormMoneyField';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Tile } from '@/components/ui/Tile';
+import { noDeliveryTile } from '@/constants/icons';
+import { useFormatter } from '@/hooks/useFormatter';
+
+import type { EntryForm } from './useEntryForm';
+
+interface EntryOptionFieldsProps {
+  form: EntryForm;
+  usualRateMinor: number;
+}
+
+export function EntryOptionFields({ form: { control }, usualRateMinor }: EntryOptionFieldsProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const { field: noDeliveryField } = useController({ control, name: 'isNoDelivery' });
+  const { field: overrideField } = useController({ control, name: 'isRateOverridden' });
+  const isDelivered = !noDeliveryField.value;
+
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          leading={<Tile {...noDeliveryTile} />}
+          title={t('common.noDelivery')}
+          isOn={noDeliveryField.value}
+          onChange={noDeliveryField.onChange}
+        />
+        {isDelivered && (
+          <SwitchRow
+            leading={<Tile icon="pricetag-outline" />}
+            title={t('entries.differentRate')}
+            subtitle={t('entries.usualRate', { rate: formatMoney(usualRateMinor) })}
+            isOn={overrideField.value}
+            onChange={overrideField.onChange}
+          />
+        )}
+      </RowGroup>
+      {isDelivered && overrideField.value && (
+        <FormMoneyField control={control} name="overrideRateMinor" label={t('suppliers.rate')} />
+      )}
+    </>
+  );
+}
