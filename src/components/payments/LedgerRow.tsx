@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { openPaymentEditor, openSupplierEditor } from '@/components/navigation/links';
+import { SyncMarker } from '@/components/sync/SyncMarker';
+import { Row } from '@/components/ui/Row';
+import { RowValue } from '@/components/ui/RowValue';
+import { Tile } from '@/components/ui/Tile';
+import { paymentMethodTiles } from '@/constants/icons';
+import type { LedgerItem } from '@/domain/ledger';
+import { useFormatter } from '@/hooks/useFormatter';
+
+interface LedgerRowProps {
+  item: LedgerItem;
+  supplierId: string;
+}
+
+export function LedgerRow({ item: { line, balanceMinor }, supplierId }: LedgerRowProps) {
+  const { t } = useTranslation();
+  const { formatBalance, formatDate, formatLitres, formatMoneyChange, formatMonthName } =
+    useFormatter();
+  const amounts = (
+    <RowValue value={formatMoneyChange(line.changeMinor)} caption={formatBalance(balanceMinor)} />
+  );
+
+  switch (line.type) {
+    case 'initialBalance':
+      return (
+        <Row
+          leading={<Tile icon="book-outline" tone="warning" />}
+          title={t('ledger.initialBalance')}
+          trailing={amounts}
+          onPress={() => openSupplierEditor(supplierId)}
+        />
+      );
+    case 'milk':
+      return (
+        <Row
+          leading={<Tile icon="water-outline" />}
+          title={t('today.milkInMonth', { month: formatMonthName(line.month) })}
+          subtitle={formatLitres(line.totalMl)}
+          trailing={amounts}
+          onPress={() =>
+            router.navigate({
+              pathname: '/month-entries',
+              params: { month: line.month, supplierId },
+            })
+          }
+        />
+      );
+    case 'payment':
+      return (
+        <Row
+          leading={<Tile {...paymentMethodTiles[line.payment.method]} />}
+          title={t('payments.payment')}
+          subtitle={formatDate(line.date)}
+          trailing={amounts}
+          onPress={() => openPaymentEditor({ id: line.id })}
+        >
+          <SyncMarker syncState={line.payment.syncState} />
+        </Row>
+      );
+  }
+}

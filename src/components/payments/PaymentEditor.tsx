@@ -1,0 +1,113 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { FormNoteField } from '@/components/ui/FormNoteField';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { excludePayment, hasDuplicatePayment } from '@/domain/paymentEditing';
+import type { PaymentData } from '@/domain/records';
+import { getSupplierName } from '@/domain/suppliers';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useHousehold } from '@/hooks/useHousehold';
+import { useDeletePayment, useSavePayment } from '@/hooks/usePayments';
+import { useWriteFeedback } from '@/hooks/useWriteFeedback';
+import { requestConfirmation } from '@/stores/confirmationStore';
+
+import { PaymentAmountField } from './PaymentAmountField';
+import { PaymentDetailFields } from './PaymentDetailFields';
+import { PaymentMethodField } from './PaymentMethodField';
+import { ShareReceiptButton } from './ShareReceiptButton';
+import { usePaymentForm, type PaymentFormOutput } from './usePaymentForm';
+
+export interface PaymentDraft {
+  id: string;
+  isNew: boolean;
+  /** The saved payment, or the initial values of a new one. */
+  payment: PaymentData;
+}
+
+export function PaymentEditor({ id, isNew, payment: initialPayment }: PaymentDraft) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormatter();
+  const household = useHousehold();
+  const otherRecords = useMemo(() => excludePayment(household, id), [household, id]);
+  const savePayment = useSavePayment();
+  const deletePayment = useDeletePayment();
+  const reportWrite = useWriteFeedback();
+  const form = usePaymentForm(initialPayment);
+  const { isDirty } = form.formState;
+  const { closeWithoutPrompt } = useDiscardGuard(isDirty);
+  const isWritten = [savePayment, deletePayment].some(
+    (write) => write.isPending || write.isSuccess,
+  );
+
+  function confirmDuplicate({ amountMinor, date, supplierId }: PaymentData): Promise<boolean> {
+    return requestConfirmation({
+      title: t('payments.duplicate.title'),
+      message: t('payments.duplicate.message', {
+        amount: formatMoney(amountMinor),
+        name: getSupplierName(household, supplierId),
+        date: formatDate(date),
+      }),
+      confirmLabel: t('payments.duplicate.confirm'),
+    });
+  }
+
+  async function submitPayment({ period, ...fields }: PaymentFormOutput) {
+    const payment = {
+      ...initialPayment,
+      ...fields,
+      periodFrom: period?.from ?? null,
+      periodTo: period?.to ?? null,
+    };
+    if (hasDuplicatePayment(otherRecords, payment) && !(await confirmDuplicate(payment))) {
+      return;
+    }
+    const message = t('payments.saved', { amount: formatMoney(payment.amountMinor) });
+    if (await reportWrite(savePayment.mutateAsync({ id, payment }), message)) {
+      closeWithoutPrompt();
+    }
+  }
+
+  async function removePayment() {
+    if (await reportWrite(deletePayment.mutateAsync(id), t('payments.deleted'))) {
+      closeWithoutPrompt();
+    }
+  }
+
+  return (
+    <StackScreen
+      dismissal="close"
+      title={isNew ? t('payments.add') : t('payments.edit')}
+      action={
+        !isNew && (
+          <IconButton
+            icon="trash-outline"
+            color="danger"
+            label={t('payments.delete')}
+            disabled={isWritten}
+            onPress={removePayment}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t('payments.save')}
+          disabled={isWritten}
+          onPress={form.handleSubmit(submitPayment)}
+        />
+      }
+    >
+      <ScrollContent>
+        <PaymentAmountField form={form} otherRecords={otherRecords} />
+        <PaymentMethodField form={form} />
+        <PaymentDetailFields form={form} isNew={isNew} />
+        <FormNoteField control={form.control} name="note" />
+        {!isNew && !isDirty && <ShareReceiptButton payment={initialPayment} />}
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import type { DateRange } from '@/domain/dates';
+import { getPaymentPeriod, MAX_PAYMENT_MINOR, PAYMENT_METHODS } from '@/domain/payments';
+import type { PaymentData } from '@/domain/records';
+import { MAX_NOTE_LENGTH } from '@/domain/text';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useFormatter } from '@/hooks/useFormatter';
+
+interface PaymentFields<Amount> extends Pick<
+  PaymentData,
+  'supplierId' | 'date' | 'method' | 'note'
+> {
+  amountMinor: Amount;
+  period: DateRange | null;
+}
+
+export type PaymentFormOutput = PaymentFields<number>;
+export type PaymentForm = UseFormReturn<PaymentFields<string>, unknown, PaymentFormOutput>;
+
+export function usePaymentForm(payment: PaymentData): PaymentForm {
+  const { formatMoneyInput } = useFormatter();
+  const schemas = useFieldSchemas();
+
+  const schema = z.object({
+    supplierId: z.string(),
+    date: schemas.nonFutureDateSchema,
+    amountMinor: schemas.createMoneySchema({ maxMinor: MAX_PAYMENT_MINOR }),
+    method: z.enum(PAYMENT_METHODS),
+    period: z.object({ from: z.string(), to: z.string() }).nullable(),
+    note: schemas.createTextSchema(MAX_NOTE_LENGTH),
+  });
+
+  return useForm<PaymentFields<string>, unknown, PaymentFormOutput>({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      supplierId: payment.supplierId,
+      date: payment.date,
+      amountMinor: payment.amountMinor > 0 ? formatMoneyInput(payment.amountMinor) : '',
+      method: payment.method,
+      period: getPaymentPeriod(payment),
+      note: payment.note,
+    },
+  });
+}
