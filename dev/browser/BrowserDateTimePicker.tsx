@@ -18,7 +18,7 @@ export function BrowserDateTimePicker({
   onDismiss,
 }: DateTimePickerProps) {
   const { t } = useTranslation();
-  const { colors, colorScheme } = useTheme();
+  const { colors } = useTheme();
   const inputRef = useRef<HTMLInputElement>(null);
   const formatValue = mode === 'date' ? toLocalDate : toLocalTime;
 
@@ -44,7 +44,7 @@ export function BrowserDateTimePicker({
         defaultValue={formatValue(value)}
         min={minimumDate && formatValue(minimumDate)}
         max={maximumDate && formatValue(maximumDate)}
-        style={{ ...inputStyle, colorScheme, color: colors.text, borderColor: colors.inputBorder }}
+        style={{ ...inputStyle, color: colors.text, borderColor: colors.inputBorder }}
       />
       <Button label={t('common.done')} onPress={confirmValue} />
     </Sheet>

@@ -1,3 +1,5 @@
+import type { ColorSchemeName } from 'react-native';
+
 import type { Notifier, Services, TokenStore } from '@/services/types';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -45,11 +47,16 @@ async function openSystemSettings(): Promise<void> {
   updateDeviceState({ systemSettingsOpenCount: readDeviceState().systemSettingsOpenCount + 1 });
 }
 
+function setNativeColorScheme(colorScheme: ColorSchemeName): void {
+  document.body.style.colorScheme = colorScheme === 'unspecified' ? 'light dark' : colorScheme;
+}
+
 /** Stand-ins for the native modules that a browser lacks. */
 export const browserServices = {
   tokenStore,
   notifier,
   shareText,
   openSystemSettings,
+  setNativeColorScheme,
   DateTimePicker: BrowserDateTimePicker,
 } satisfies Partial<Services>;

@@ -1,5 +1,5 @@
 import { openSettings } from 'expo-linking';
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 
 import type { Services } from '@/services/types';
 
@@ -16,4 +16,5 @@ export const deviceServices = {
   notifier: createNotifier(),
   shareText,
   openSystemSettings: openSettings,
+  setNativeColorScheme: Appearance.setColorScheme,
 } satisfies Partial<Services>;
