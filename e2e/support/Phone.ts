@@ -17,9 +17,15 @@ const API_REQUESTS = `${API_URL}/**`;
 /** One installation of the app: a browser context with its own storage, clock and network. */
 export class Phone {
   readonly uncaughtErrors: Error[] = [];
+  readonly consoleErrors: string[] = [];
 
   constructor(readonly page: Page) {
     page.on('pageerror', (error) => this.uncaughtErrors.push(error));
+    page.on('console', (message) => {
+      if (message.type() === 'error') {
+        this.consoleErrors.push(message.text());
+      }
+    });
   }
 
   /** Starts the clock at `now`. The app stays closed until `openApp`. */

@@ -2,7 +2,7 @@
 import type { Entry, Household, Payment, RateChange, Supplier } from '@/domain/records';
 import * as factories from '@test/factories';
 
-export { buildSettings, SECOND_SUPPLIER_ID, SUPPLIER_ID } from '@test/factories';
+export { buildDailyEntries, buildSettings, SECOND_SUPPLIER_ID, SUPPLIER_ID } from '@test/factories';
 
 /** A Saturday. Every phone's clock starts on this date, unless a test sets the `now` option. */
 export const TODAY = '2026-12-26';

@@ -22,6 +22,8 @@ async function providePhone(page: Page, now: string, provide: (phone: Phone) => 
   const phone = new Phone(page);
   await phone.initialize(now);
   await provide(phone);
+  // React reports an error that an error boundary caught only to the console.
+  await base.info().attach('console errors', { body: phone.consoleErrors.join('\n') });
   expect(phone.uncaughtErrors, 'uncaught errors in the app').toEqual([]);
 }
 
