@@ -9,7 +9,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Connection, RowMapping, Table, select
+from sqlalchemy import ColumnElement, Connection, RowMapping, Table, bindparam, select
 
 from milkslate.accounts.models import User
 from milkslate.config import Config
@@ -19,6 +19,10 @@ from milkslate.sync.cursors import Cursor
 from milkslate.sync.record_types import RECORD_TYPES, TOMBSTONE_TABLE, VERSIONED_TABLES
 
 PAGE_SIZE = 1000
+
+_SELECT_SYNC_VERSION = select(User.sync_version).where(
+    User.id == bindparam("user_id"), User.deleted_requested_at.is_(None)
+)
 
 
 @dataclass(frozen=True)
@@ -66,8 +70,7 @@ def read_sync_page(
 
 
 def _read_sync_version(connection: Connection, user_id: UUID) -> int:
-    statement = select(User.sync_version).filter_by(id=user_id, deleted_requested_at=None)
-    sync_version = connection.scalar(statement)
+    sync_version = connection.scalar(_SELECT_SYNC_VERSION, {"user_id": user_id})
     if sync_version is None:
         raise AccountDeletedError
     return sync_version

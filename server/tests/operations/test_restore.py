@@ -1,4 +1,4 @@
-"""The restore procedure of docs/operations.md: pg_dump, more writes, pg_restore, a new epoch."""
+"""The server side of a restore: pg_dump, more writes, pg_restore and a new SYNC_EPOCH."""
 
 import subprocess
 
