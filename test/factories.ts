@@ -1,3 +1,4 @@
+import { listDates, type LocalDate } from '@/domain/dates';
 import { computeAmountMinor } from '@/domain/money';
 import {
   getEntryId,
@@ -65,6 +66,15 @@ export function buildEntry(overrides: Partial<Entry> = {}): Entry {
   } as const;
   const amountMinor = computeAmountMinor(entry.qtyMl, entry.rateMinor);
   return { id: getEntryId(entry), amountMinor, ...entry };
+}
+
+/** One entry for each date from `from` to `to`. */
+export function buildDailyEntries(
+  from: LocalDate,
+  to: LocalDate,
+  overrides: Partial<Entry> = {},
+): Entry[] {
+  return listDates({ from, to }).map((date) => buildEntry({ ...overrides, date }));
 }
 
 export function buildPayment(overrides: Partial<Payment> = {}): Payment {

@@ -1,7 +1,7 @@
 import type { Stack } from 'expo-router';
 import type { ComponentProps } from 'react';
 
-import { OverlayHost } from '@/components/ui/Overlay';
+import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useTheme } from '@/hooks/useTheme';
 
 import { ErrorScreen } from './ErrorScreen';

@@ -1,41 +1,14 @@
-import { Portal, PortalProvider } from '@gorhom/portal';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useState,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
+import { Portal } from '@gorhom/portal';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { durationsMs } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
-const OverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
-
-/**
- * Draws the overlays of one navigator screen above it. Each screen has its own host, because iOS
- * presents a modal route above every view of the root.
- */
-export function OverlayHost({ children }: { children: ReactNode }) {
-  const [overlayCount, setOverlayCount] = useState(0);
-
-  return (
-    <OverlayCountContext value={setOverlayCount}>
-      <PortalProvider>
-        <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.content}>
-          {children}
-        </View>
-      </PortalProvider>
-    </OverlayCountContext>
-  );
-}
+import { useIsTopOverlay } from './OverlayHost';
 
 interface OverlayProps {
   label: string;
@@ -48,7 +21,7 @@ interface OverlayProps {
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const setOverlayCount = useContext(OverlayCountContext);
+  const isTop = useIsTopOverlay();
   useAnnouncement(label);
 
   const handleBackPress = useEffectEvent(() => {
@@ -58,19 +31,16 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
 
   useEffect(() => {
     Keyboard.dismiss();
-    setOverlayCount?.((count) => count + 1);
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => {
-      subscription.remove();
-      setOverlayCount?.((count) => count - 1);
-    };
-  }, [setOverlayCount]);
+    return () => subscription.remove();
+  }, []);
 
   return (
     <Portal>
       <Animated.View
         role="dialog"
-        aria-modal
+        aria-modal={isTop}
+        aria-hidden={!isTop}
         aria-label={label}
         onAccessibilityEscape={onClose}
         entering={FadeIn.duration(durationsMs.fast)}
@@ -90,6 +60,5 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
   overlay: { justifyContent: 'center' },
 });
