@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { OWNER_KEY } from '@/repositories/storageKeys';
+import { parseMetadata } from '@/repositories/metadata';
+import { METADATA_KEY, OWNER_KEY } from '@/repositories/storageKeys';
 
 import { createAuthSession, type Account } from './accounts';
 import { API_URL } from './environment';
@@ -45,12 +46,24 @@ export class Phone {
     await this.page.goto(route);
   }
 
-  /** Stores what a sign-in stores, then launches the app, which downloads the records. */
-  async openAppSignedIn(account: Account, route = '/'): Promise<void> {
+  /** Stores what a sign-in stores. The next launch starts with the first download. */
+  async storeAuthSession(account: Account): Promise<void> {
     const { token, user } = await createAuthSession(account);
     await this.writeStorageItem(OWNER_KEY, user);
     await this.updateDeviceState({ token });
-    await this.openApp(route);
+  }
+
+  /** Launches the app at `route`, with the account's records downloaded. */
+  async openAppSignedIn(account: Account, route = '/'): Promise<void> {
+    await this.storeAuthSession(account);
+    await this.openApp();
+    await expect
+      .poll(async () => parseMetadata(await this.readStorageItem(METADATA_KEY)))
+      .toMatchObject({ hasDownloaded: true });
+    // The first download always ends on the root route.
+    if (route !== '/') {
+      await this.openApp(route);
+    }
   }
 
   /** Unlike `context.setOffline`, this leaves the bundle reachable, so the page can reload. */
@@ -63,13 +76,16 @@ export class Phone {
   }
 
   async readDeviceState(): Promise<DeviceState> {
-    const json = await this.page.evaluate((key) => localStorage.getItem(key), DEVICE_STATE_KEY);
-    return parseDeviceState(json);
+    return parseDeviceState(await this.readStorageItem(DEVICE_STATE_KEY));
   }
 
   async updateDeviceState(changes: Partial<DeviceState>): Promise<void> {
     const deviceState = await this.readDeviceState();
     await this.writeStorageItem(DEVICE_STATE_KEY, { ...deviceState, ...changes });
+  }
+
+  private readStorageItem(key: string): Promise<string | null> {
+    return this.page.evaluate((key) => localStorage.getItem(key), key);
   }
 
   private async writeStorageItem(key: string, value: object): Promise<void> {
