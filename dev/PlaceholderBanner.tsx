@@ -5,14 +5,15 @@ import { useTheme } from '@/hooks/useTheme';
 
 /** The height of a standard 320×50 mobile banner. */
 const BANNER_HEIGHT = 50;
+const LABELS = { en: 'Ad', hi: 'विज्ञापन' };
 
 export function PlaceholderBanner() {
-  const { colors } = useTheme();
+  const { colors, language } = useTheme();
 
   return (
     <View style={[styles.banner, { backgroundColor: colors.surface }]}>
       <Text variant="caption" color="textMuted">
-        Ad
+        {LABELS[language]}
       </Text>
     </View>
   );
