@@ -11,7 +11,9 @@ export function PlaceholderBanner() {
   const { colors, language } = useTheme();
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors.surface }]}>
+    <View
+      style={[styles.banner, { backgroundColor: colors.background, borderColor: colors.border }]}
+    >
       <Text variant="caption" color="textMuted">
         {LABELS[language]}
       </Text>
@@ -20,5 +22,10 @@ export function PlaceholderBanner() {
 }
 
 const styles = StyleSheet.create({
-  banner: { height: BANNER_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  banner: {
+    height: BANNER_HEIGHT,
+    borderTopWidth: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -47,7 +47,7 @@ export interface FontStyle {
   letterSpacing: number;
 }
 
-const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
+const DEVANAGARI_LINE_HEIGHT_RATIO = 1.4;
 
 export function getFontStyle(variant: TextVariant, language: string): FontStyle {
   const { fontSize, lineHeight, weight, letterSpacing } = textVariants[variant];

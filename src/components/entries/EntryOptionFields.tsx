@@ -19,7 +19,10 @@ export function EntryOptionFields({ form: { control }, usualRateMinor }: EntryOp
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { field: noDeliveryField } = useController({ control, name: 'isNoDelivery' });
-  const { field: overrideField } = useController({ control, name: 'isRateOverridden' });
+  const { field: overrideField, fieldState: overrideState } = useController({
+    control,
+    name: 'isRateOverridden',
+  });
   const isDelivered = !noDeliveryField.value;
 
   return (
@@ -42,7 +45,13 @@ export function EntryOptionFields({ form: { control }, usualRateMinor }: EntryOp
         )}
       </RowGroup>
       {isDelivered && overrideField.value && (
-        <FormMoneyField control={control} name="overrideRateMinor" label={t('suppliers.rate')} />
+        <FormMoneyField
+          control={control}
+          name="overrideRateMinor"
+          autoFocus={overrideState.isDirty}
+          selectTextOnFocus
+          label={t('suppliers.rate')}
+        />
       )}
     </>
   );

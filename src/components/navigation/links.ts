@@ -1,25 +1,31 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 import type { EntryQuery } from '@/domain/entryEditing';
+import { hideToast } from '@/stores/toastStore';
 
-// These use `navigate`, because `push` would open a second editor on a double tap.
+function openEditor(href: Href): void {
+  // An earlier Undo would change records under the form.
+  hideToast();
+  // `push` would open a second editor on a double tap.
+  router.navigate(href);
+}
 
 /** Opens the first saved entry that matches, or a new one with the usual values. */
 export function openEntryEditor({ date, supplierId, session }: EntryQuery): void {
-  router.navigate({ pathname: '/entry', params: { date, supplierId, session } });
+  openEditor({ pathname: '/entry', params: { date, supplierId, session } });
 }
 
 /** Opens the saved payment `id`, or a new one. */
 export function openPaymentEditor(params: { id?: string; supplierId?: string }): void {
-  router.navigate({ pathname: '/payment', params });
+  openEditor({ pathname: '/payment', params });
 }
 
 /** Opens a new payment of the supplier's full balance. */
 export function openSettlement(supplierId: string): void {
-  router.navigate({ pathname: '/payment', params: { supplierId, prefill: 'fullBalance' } });
+  openEditor({ pathname: '/payment', params: { supplierId, prefill: 'fullBalance' } });
 }
 
 /** Opens the saved supplier `id`, or a new one. */
 export function openSupplierEditor(id?: string): void {
-  router.navigate({ pathname: '/settings/supplier', params: { id } });
+  openEditor({ pathname: '/settings/supplier', params: { id } });
 }

@@ -11,7 +11,7 @@ import { spacing } from '@/constants/layout';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { createSupplier } from '@/domain/supplierEditing';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '@/hooks/useLayout';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useSaveSettings } from '@/hooks/useSettings';
 import { useSaveSupplier } from '@/hooks/useSuppliers';

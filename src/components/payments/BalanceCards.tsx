@@ -13,7 +13,7 @@ import { sizes, spacing } from '@/constants/layout';
 import { getBalanceStatus, listBalances, type SupplierBalance } from '@/domain/balance';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold } from '@/hooks/useHousehold';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '@/hooks/useLayout';
 
 /** A longer amount needs a card of full width. */
 const MAX_HALF_WIDTH_LENGTH = 10;

@@ -13,6 +13,7 @@ import { IconLabel } from '@/components/ui/IconLabel';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { computeBalanceMinor, getBalanceStatus } from '@/domain/balance';
+import { isSameRange } from '@/domain/dates';
 import { parseMoney } from '@/domain/money';
 import { listPaymentSuggestions, type PaymentSuggestion } from '@/domain/paymentEditing';
 import { MAX_PAYMENT_MINOR } from '@/domain/payments';
@@ -69,6 +70,18 @@ export function PaymentAmountField({ form, otherRecords }: PaymentAmountFieldPro
   const isValid = amountMinor > 0 && amountMinor <= MAX_PAYMENT_MINOR;
   const variant = getFigureVariant(currencySymbol + value);
 
+  /** A suggested period is true only of the suggested amount. */
+  function handleAmountChange(text: string) {
+    const suggestedPeriod = suggestions.find(
+      (suggestion) => suggestion.amountMinor === amountMinor,
+    )?.period;
+    const period = form.getValues('period');
+    if (period && suggestedPeriod && isSameRange(period, suggestedPeriod)) {
+      form.setValue('period', null, { shouldDirty: true });
+    }
+    onChange(text);
+  }
+
   function applySuggestion(suggestion: PaymentSuggestion) {
     onChange(formatMoneyInput(suggestion.amountMinor));
     form.setValue('period', suggestion.period, { shouldDirty: true });
@@ -95,7 +108,7 @@ export function PaymentAmountField({ form, otherRecords }: PaymentAmountFieldPro
           variant={variant}
           placeholder={formatMoneyInput(0)}
           value={value}
-          onChangeText={onChange}
+          onChangeText={handleAmountChange}
         />
       </View>
       {suggestions.length > 0 && (

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { paymentMethodTiles } from '@/constants/icons';
 import { radii, spacing } from '@/constants/layout';
 import { PAYMENT_METHODS } from '@/domain/payments';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import type { PaymentForm } from './usePaymentForm';

@@ -8,7 +8,7 @@ import { NavigationRow } from '@/components/ui/NavigationRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import type { DateRange } from '@/domain/dates';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '@/hooks/useLayout';
 import { useShareStatement } from '@/hooks/useShareStatement';
 import { useSupplierOptions } from '@/hooks/useSupplierOptions';
 

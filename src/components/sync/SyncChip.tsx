@@ -8,6 +8,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { durationsMs, sizes } from '@/constants/layout';
 import { useUnsyncedCount } from '@/hooks/useSync';
 
+/** Leaves room for the title beside it when the text is large. */
+const MAX_WIDTH = 160;
+
 export function SyncChip() {
   const { t } = useTranslation();
   const unsyncedCount = useUnsyncedCount();
@@ -26,5 +29,5 @@ export function SyncChip() {
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  touchTarget: { maxWidth: MAX_WIDTH, justifyContent: 'center', minHeight: sizes.touchTarget },
 });

@@ -14,6 +14,7 @@ import { getRateMinor } from '@/domain/rates';
 import type { Session, Supplier } from '@/domain/records';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold } from '@/hooks/useHousehold';
+import { useIsShortLayout } from '@/hooks/useLayout';
 import { useCurrentSession } from '@/hooks/useToday';
 
 import { DeliveryForm } from './DeliveryForm';
@@ -30,6 +31,7 @@ export function SupplierCard({ supplier, today }: SupplierCardProps) {
   const { formatMoney } = useFormatter();
   const household = useHousehold();
   const currentSession = useCurrentSession();
+  const isShort = useIsShortLayout();
   const [selectedSession, setSelectedSession] = useState<Session>();
 
   const deliveries = listDeliveries(household, supplier, today);
@@ -48,7 +50,7 @@ export function SupplierCard({ supplier, today }: SupplierCardProps) {
           <Row
             leading={<SupplierTile name={supplier.name} />}
             title={supplier.name}
-            titleVariant="title"
+            titleVariant={isShort ? 'bodyStrong' : 'title'}
             subtitle={t('common.ratePerLitre', { rate })}
             trailing={
               openDelivery && (

@@ -10,7 +10,7 @@ const OUTLINE_PATH =
   'M21 12h22v9c0 7 11 13 11 25v44a10 10 0 0 1-10 10H20a10 10 0 0 1-10-10V46c0-12 11-18 11-25z';
 const TALLY_PATH = 'M23 66v20M29 66v20M35 66v20M41 66v20M19 82l26-12';
 const EMPTY_LEVEL_Y = 94;
-const FULL_LEVEL_Y = 24;
+const FULL_LEVEL_Y = 30;
 const FULL_QTY_ML = 2000;
 
 function getMilkPath(levelY: number): string {

@@ -36,7 +36,7 @@ export function HeroCard({ label, figure, notes = [], action, statistics }: Hero
           {action}
         </View>
         {notes.map((note, index) => (
-          <Text key={index} variant="caption" color="onHeroMuted">
+          <Text key={index} variant="caption" color="onHeroMuted" style={styles.note}>
             {note}
           </Text>
         ))}
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   figure: { maxWidth: '100%', gap: spacing.xxs },
+  note: { marginTop: spacing.xxs },
   statistics: {
     flexDirection: 'row',
     flexWrap: 'wrap',

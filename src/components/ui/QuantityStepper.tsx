@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { parseQuantity, QTY_STEP_ML, stepQuantity } from '@/domain/quantity';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { playSelectionHaptic } from '@/services/device/haptics';
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/layout';
 import type { TextVariant } from '@/constants/typography';
+import { useIsLargeTextLayout } from '@/hooks/useLayout';
 
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -33,10 +34,13 @@ export function Row({
   onPress,
   ...controlProps
 }: RowProps) {
+  const isLargeText = useIsLargeTextLayout();
+  const layout = isLargeText ? wrappingStyles : columnStyles;
+
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
+      <View style={layout.text}>
         <Text variant={titleVariant} color={titleColor}>
           {title}
         </Text>
@@ -47,15 +51,15 @@ export function Row({
         ) : null}
         {children}
       </View>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {trailing && <View style={[styles.trailing, layout.trailing]}>{trailing}</View>}
     </>
   );
 
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={[styles.row, layout.row]}>{content}</View>;
   }
   return (
-    <Touchable onPress={onPress} style={styles.row} {...controlProps}>
+    <Touchable onPress={onPress} style={[styles.row, layout.row]} {...controlProps}>
       {content}
     </Touchable>
   );
@@ -70,6 +74,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg - spacing.xxs,
     paddingVertical: spacing.sm + spacing.xxs,
   },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});
+
+const columnStyles = StyleSheet.create({
+  row: { flexWrap: 'nowrap' },
   text: { flex: 1 },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '50%' },
+  trailing: { maxWidth: '50%' },
+});
+
+/** A value that does not fit beside the text moves to a line of its own. */
+const wrappingStyles = StyleSheet.create({
+  row: { flexWrap: 'wrap', rowGap: spacing.xs },
+  text: { flexGrow: 1, flexBasis: '60%' },
+  trailing: { maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -8,7 +8,7 @@ export function RowDisclosure({ value }: { value?: string }) {
   return (
     <>
       {value ? (
-        <Text color="textMuted" align="right" numberOfLines={2} style={styles.value}>
+        <Text color="textMuted" align="right" style={styles.value}>
           {value}
         </Text>
       ) : null}

@@ -1,8 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 
 import { Text } from './Text';
+
+/** A longer caption wraps, so that it does not squeeze the row's title. */
+const MAX_CAPTION_WIDTH = 124;
 
 interface RowValueProps {
   value: string;
@@ -13,13 +16,20 @@ interface RowValueProps {
 
 /** A right-aligned figure for a row's `trailing`. */
 export function RowValue({ value, caption, variant = 'bodyStrong', color }: RowValueProps) {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View style={styles.column}>
       <Text variant={variant} color={color} align="right" isTabular>
         {value}
       </Text>
       {caption ? (
-        <Text variant="caption" color="textMuted" align="right">
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="right"
+          style={{ maxWidth: MAX_CAPTION_WIDTH * fontScale }}
+        >
           {caption}
         </Text>
       ) : null}
@@ -28,5 +38,5 @@ export function RowValue({ value, caption, variant = 'bodyStrong', color }: RowV
 }
 
 const styles = StyleSheet.create({
-  column: { flexShrink: 1 },
+  column: { flexShrink: 1, alignItems: 'flex-end' },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/layout';
+import { useIsShortLayout } from '@/hooks/useLayout';
 
 import { Screen } from './Screen';
 import { Text } from './Text';
@@ -19,15 +20,23 @@ interface TabScreenProps {
 
 /** A tab's screen, with a large title. */
 export function TabScreen({ title, subtitle, actions, ...screenProps }: TabScreenProps) {
+  const isShort = useIsShortLayout();
+
   const header = (
-    <View style={styles.header}>
-      <View style={styles.titles}>
+    <View style={[styles.header, isShort && styles.shortHeader]}>
+      <View
+        style={[
+          styles.titles,
+          subtitle !== undefined && styles.flexible,
+          isShort && styles.inlineTitles,
+        ]}
+      >
         <Text role="heading" variant="heading">
           {title}
         </Text>
         {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
       </View>
-      <View style={styles.actions}>{actions}</View>
+      <View style={[styles.actions, subtitle === undefined && styles.flexible]}>{actions}</View>
     </View>
   );
 
@@ -43,9 +52,17 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-  titles: { maxWidth: '70%', paddingLeft: spacing.xxs },
+  shortHeader: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
+  inlineTitles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  titles: { paddingLeft: spacing.xxs },
+  // A subtitle can wrap; without one, the actions give way to the title.
+  flexible: { flex: 1 },
   actions: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -36,7 +36,7 @@ export function TextField({
         aria-label={label}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={styles.input}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
         {...inputProps}
       />
       {trailing}
@@ -46,4 +46,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
+  multiline: { paddingVertical: spacing.md, textAlignVertical: 'top' },
 });

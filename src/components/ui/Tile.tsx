@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { tones, type Tone } from '@/constants/colors';
 import { radii, sizes } from '@/constants/layout';
+import { useIsLargeTextLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -14,11 +15,15 @@ interface TileProps {
   tone?: Tone;
 }
 
-/** The tinted square that leads a row. */
+/** The tinted square that leads a row. It is decoration, so it makes way for large text. */
 export function Tile({ icon, initials, tone = 'primary' }: TileProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeTextLayout();
   const { foreground, background } = tones[tone];
 
+  if (isLargeText) {
+    return null;
+  }
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: colors[background] }]}>
       {icon ? (

@@ -37,7 +37,7 @@ export const payments = {
   },
   empty: {
     title: 'No payments yet',
-    message: 'Record what you pay, and the balance keeps itself.',
+    message: 'Record each payment here, and your balance stays up to date.',
   },
   noMatches: {
     title: 'No payments match',

@@ -5,7 +5,7 @@ export const onboarding = {
     message: 'और दूधवाले बाद में जोड़ सकते हैं।',
   },
   schedule: {
-    title: 'आम तौर पर कितना लेते हैं?',
+    title: 'रोज़ कितना लेते हैं?',
     message: 'हम इसे रोज़ आपके लिए भरकर रखेंगे।',
   },
   reminder: {

@@ -4,7 +4,7 @@ export const today = {
   advanceWith: '{{name}} के पास {{amount}} एडवांस',
   milkInMonth: '{{month}} का दूध',
   thisWeek: 'यह हफ़्ता',
-  usually: 'आम तौर पर {{quantity}}',
+  usually: 'रोज़ {{quantity}}',
   notUsually: 'आम तौर पर {{weekday}} को नहीं',
   saved: {
     morning: 'आज सुबह का {{quantity}} सेव हो गया',

@@ -44,6 +44,16 @@ it('fills amount and period from a chip', async () => {
   expect(screen.getByText('9–17 Jan')).toBeOnTheScreen();
 });
 
+it('drops a suggested period when another amount is typed', async () => {
+  const { api } = await renderApp({ entries });
+  await pressButton('Settle up');
+
+  await fillField('Amount', '500');
+  await pressButton('Save payment');
+
+  expect(api.getChanges('payment')).toMatchObject([{ data: { periodFrom: null, periodTo: null } }]);
+});
+
 it('leaves the edited payment out of the full balance', async () => {
   const payment = buildPayment();
   await renderApp({ route: `/payment?id=${payment.id}`, entries, payments: [payment] });
