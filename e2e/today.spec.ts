@@ -1,5 +1,6 @@
 import { createAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { TYPICAL_HOUSEHOLD } from './support/households';
 
 test('saving 1,500 ml adds 1.5 L and ₹90.00 to the totals', async ({ phone, page }) => {
   await phone.openAppSignedIn(await createAccount());
@@ -29,4 +30,14 @@ test('an entry saved offline reaches a second phone after a restart', async ({
   await secondPhone.openAppSignedIn(account);
 
   await expect(secondPhone.page.getByText('1 L · ₹60.00')).toBeVisible();
+});
+
+test('Save is visible without scrolling on a 360×640 phone', async ({ phone, page }) => {
+  const systemBarsHeight = 72;
+  await page.setViewportSize({ width: 360, height: 640 - systemBarsHeight });
+
+  await phone.openAppSignedIn(await createAccount(TYPICAL_HOUSEHOLD));
+
+  await expect(page.getByText('Ad', { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport({ ratio: 1 });
 });

@@ -1,13 +1,27 @@
 import { createAccount } from '../support/accounts';
+import { buildSupplier } from '../support/factories';
 import { expect, test } from '../support/fixtures';
+import { TYPICAL_HOUSEHOLD } from '../support/households';
 
-test('Today, before and after a save', async ({ phone, page, t, captureScreen }) => {
-  await phone.openAppSignedIn(await createAccount());
-  const saveButton = page.getByRole('button', { name: t('common.save') });
-  await expect(saveButton).toBeVisible();
-  await captureScreen('today-unsaved');
+test('Today', async ({ phone, page, context, t, captureScreen }) => {
+  await phone.disableAds();
+  await phone.openAppSignedIn(await createAccount(TYPICAL_HOUSEHOLD));
+  await expect(page.getByText(t('today.balanceDue'))).toBeVisible();
+  await captureScreen('today');
 
-  await saveButton.click();
-  await expect(page.getByText(t('common.change'))).toBeVisible();
-  await captureScreen('today-saved');
+  await context.setOffline(true);
+  await phone.tapButton(t('common.save'));
+  await expect(page.getByText(t('common.notSynced'))).toBeVisible();
+  await captureScreen('today-saved-offline');
+
+  await phone.tapButton(t('fill.open'));
+  await captureScreen('today-missed-days');
+});
+
+test('Today without a supplier', async ({ phone, page, t, captureScreen }) => {
+  await phone.openAppSignedIn(
+    await createAccount({ suppliers: [buildSupplier({ active: false })] }),
+  );
+  await expect(page.getByText(t('common.noSupplier.title'))).toBeVisible();
+  await captureScreen('today-empty');
 });

@@ -41,6 +41,13 @@ export class Phone {
     await this.page.goto(BLANK_PAGE_PATH);
   }
 
+  /** Overrides the dev server's flag, which is on. */
+  async disableAds(): Promise<void> {
+    await this.page.route(`${API_URL}/config`, (route) =>
+      route.fulfill({ json: { adsEnabled: false } }),
+    );
+  }
+
   /** Launches the app at `route`, with the storage that earlier launches left. */
   async openApp(route = '/'): Promise<void> {
     await this.page.goto(route);
@@ -64,6 +71,36 @@ export class Phone {
     if (route !== '/') {
       await this.openApp(route);
     }
+  }
+
+  async tapButton(name: string): Promise<void> {
+    await this.page.getByRole('button', { name }).click();
+  }
+
+  async fillField(label: string, text: string): Promise<void> {
+    await this.page.getByRole('textbox', { name: label }).fill(text);
+  }
+
+  /** Confirms `date` in the open date picker. */
+  async pickDate(date: string): Promise<void> {
+    await this.page.locator('input[type=date]').fill(date);
+    await this.page.getByRole('dialog').last().getByRole('button').last().click();
+    await expect(this.page.locator('input[type=date]')).toBeHidden();
+  }
+
+  async selectOption(name: string): Promise<void> {
+    await this.page.getByRole('radio', { name }).click();
+  }
+
+  async openTab(name: string): Promise<void> {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Scrolls the element with exactly `text` to the top of its list. */
+  async scrollToText(text: string): Promise<void> {
+    await this.page
+      .getByText(text, { exact: true })
+      .evaluate((element) => element.scrollIntoView());
   }
 
   /** Unlike `context.setOffline`, this leaves the bundle reachable, so the page can reload. */
