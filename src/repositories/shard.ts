@@ -30,17 +30,18 @@ export interface Shard<T extends RecordType> extends StoredShard<T> {
   unsyncedRecords: readonly UnsyncedRecordOf<T>[];
 }
 
-const SORT_KEYS: { [T in RecordType]: (data: RecordDataByType[T]) => string } = {
+/** The id breaks ties, so every device has the same order. Payments need no order. */
+const SORT_KEYS: { [T in RecordType]: (row: Row<T>) => string } = {
   settings: () => '',
-  supplier: (supplier) => supplier.createdAt,
-  rateChange: (rateChange) => rateChange.effectiveFrom,
-  entry: (entry) => entry.date + (entry.session === 'morning' ? 0 : 1),
+  supplier: (supplier) => supplier.createdAt + supplier.id,
+  rateChange: (rateChange) => rateChange.effectiveFrom + rateChange.id,
+  entry: (entry) => entry.date + (entry.session === 'morning' ? 0 : 1) + entry.id,
   payment: () => '',
 };
 
 function sortRows<T extends RecordType>(type: T, rows: readonly Row<T>[]): Row<T>[] {
   return rows
-    .map((row) => ({ row, sortKey: SORT_KEYS[type](row) + row.id }))
+    .map((row) => ({ row, sortKey: SORT_KEYS[type](row) }))
     .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
     .map(({ row }) => row);
 }

@@ -89,3 +89,30 @@ it('writes nothing to storage when there are no changes', async () => {
 
   expect(setItem).not.toHaveBeenCalled();
 });
+
+describe('a server that was restored to an empty backup', () => {
+  beforeEach(async () => {
+    api.seedRecords(buildHousehold({ entries: [buildEntry()] }));
+    await device.signIn(CREDENTIALS);
+
+    api = installFakeApi();
+    const serverTime = new Date().toISOString();
+    const page = { changes: [], cursor: '0', hasMore: false, requiresFullSync: true, serverTime };
+    device.fetch = async (request) => {
+      const hasOldCursor = request.url.endsWith('/sync?since=3');
+      return hasOldCursor ? Response.json(page) : fetch(request);
+    };
+  });
+
+  it.each([0, 1, 2, 3])('receives every record despite a crash at write %i', async (writeCount) => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    device.disk.limitWrites(writeCount);
+    await device.sync();
+
+    await device.restart();
+    await device.sync();
+
+    const otherDevice = await createSignedInDevice();
+    expect(otherDevice.household).toMatchObject(buildHousehold({ entries: [buildEntry()] }));
+  });
+});
