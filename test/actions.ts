@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import type { Role } from 'react-native';
+import { Platform, type Role } from 'react-native';
 
 import { toInstant, type LocalDate, type LocalTime } from '@/domain/dates';
 
@@ -24,7 +24,7 @@ export function selectOption(name: Name): Promise<void> {
 }
 
 export function openTab(name: string): Promise<void> {
-  return pressControl('tab', name);
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
 /** Replaces the text of the field labelled `label`. */

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
+import { announceMessage } from '@/services/device/screenReader';
 import { hideToast, useToastStore } from '@/stores/toastStore';
 
 const TOAST_DURATION_MS = 8000;
@@ -13,7 +14,7 @@ export function useToastLifecycle(): void {
       clearTimeout(timeout);
       if (toast) {
         Keyboard.dismiss();
-        AccessibilityInfo.announceForAccessibility(toast.message);
+        announceMessage(toast.message);
         timeout = setTimeout(hideToast, TOAST_DURATION_MS);
       }
     });

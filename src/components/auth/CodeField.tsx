@@ -21,6 +21,12 @@ export function CodeField({ value, error, onChange }: CodeFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
+  /** A whole code that is pasted or autofilled replaces the digits before it. */
+  function handleTextChange(text: string) {
+    const appendedCode = extractCode(text.slice(value.length));
+    onChange(appendedCode.length === CODE_LENGTH ? appendedCode : extractCode(text));
+  }
+
   return (
     <>
       <View>
@@ -43,11 +49,10 @@ export function CodeField({ value, error, onChange }: CodeFieldProps) {
           aria-label={t('auth.code')}
           value={value}
           // No maxLength: it would cut a pasted "481 906" before the space is removed.
-          onChangeText={(text) => onChange(extractCode(text))}
+          onChangeText={handleTextChange}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   emphasized: { borderWidth: 2 },
-  // iOS sends no touches to a view below an opacity of 0.01.
+  // iOS sends no touches to a view below an opacity of 0.01. The opacity also hides the caret:
+  // caretHidden would remove Android's Paste menu.
   input: { color: 'transparent', opacity: 0.02 },
 });

@@ -100,21 +100,19 @@ export function EntryEditor({ entry, onSwitchEntry }: EntryEditorProps) {
         )
       }
       footer={
-        <>
-          {replacementMessage && !isWritten && (
-            <Notice tone="warning" icon="swap-horizontal" message={replacementMessage} />
-          )}
-          <Button
-            label={t('entries.save')}
-            disabled={isWritten}
-            onPress={form.handleSubmit(submitEntry)}
-          />
-        </>
+        <Button
+          label={t('entries.save')}
+          disabled={isWritten}
+          onPress={form.handleSubmit(submitEntry)}
+        />
       }
     >
       <ScrollContent>
         <DayEntryChips date={entry.date} selectedId={savedId} onSelect={switchEntry} />
         <EntryKeyFields form={form} isNew={!savedId} />
+        {replacementMessage && !isWritten && (
+          <Notice tone="warning" icon="swap-horizontal" message={replacementMessage} />
+        )}
         <EntryQuantityField form={form} usualRateMinor={usualRateMinor} />
         <EntryOptionFields form={form} usualRateMinor={usualRateMinor} />
         <FormNoteField control={form.control} name="note" />

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +16,10 @@ interface EntryOptionFieldsProps {
   usualRateMinor: number;
 }
 
-export function EntryOptionFields({ form: { control }, usualRateMinor }: EntryOptionFieldsProps) {
+export function EntryOptionFields({
+  form: { control, setFocus },
+  usualRateMinor,
+}: EntryOptionFieldsProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { field: noDeliveryField } = useController({ control, name: 'isNoDelivery' });
@@ -24,6 +28,14 @@ export function EntryOptionFields({ form: { control }, usualRateMinor }: EntryOp
     name: 'isRateOverridden',
   });
   const isDelivered = !noDeliveryField.value;
+  const isNewOverride = overrideField.value && overrideState.isDirty;
+
+  // On iOS, autoFocus would not select the prefilled rate.
+  useEffect(() => {
+    if (isNewOverride) {
+      setFocus('overrideRateMinor');
+    }
+  }, [isNewOverride, setFocus]);
 
   return (
     <>
@@ -48,7 +60,6 @@ export function EntryOptionFields({ form: { control }, usualRateMinor }: EntryOp
         <FormMoneyField
           control={control}
           name="overrideRateMinor"
-          autoFocus={overrideState.isDirty}
           selectTextOnFocus
           label={t('suppliers.rate')}
         />

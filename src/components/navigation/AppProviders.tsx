@@ -1,39 +1,26 @@
-import { StatusBar } from 'expo-status-bar';
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { DataProvider } from '@/contexts/DataContext';
 import { FormatterProvider } from '@/contexts/FormatterContext';
-import { useServices } from '@/contexts/ServicesContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { useCurrency } from '@/hooks/useHousehold';
-import { useTheme } from '@/hooks/useTheme';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useToastLifecycle } from '@/hooks/useToastLifecycle';
 import { i18n } from '@/i18n';
-import { usePreferencesStore } from '@/stores/preferencesStore';
 
-/** Applies the language, appearance and currency to the parts that are configured imperatively. */
-function PreferencesProvider({ children }: { children: ReactNode }) {
-  const services = useServices();
-  const { colorScheme, language } = useTheme();
-  const appearance = usePreferencesStore((state) => state.appearance);
+import { SystemAppearance } from './SystemAppearance';
+
+function LocaleProvider({ children }: { children: ReactNode }) {
+  const language = useLanguage();
   const currency = useCurrency();
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
   }, [language]);
 
-  useEffect(() => {
-    services.setNativeColorScheme(appearance === 'system' ? 'unspecified' : appearance);
-  }, [appearance, services]);
-
-  return (
-    <FormatterProvider currency={currency}>
-      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      {children}
-    </FormatterProvider>
-  );
+  return <FormatterProvider currency={currency}>{children}</FormatterProvider>;
 }
 
 export function AppProviders({ children }: { children: ReactNode }) {
@@ -43,9 +30,11 @@ export function AppProviders({ children }: { children: ReactNode }) {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider>
-          <DataProvider>
-            <PreferencesProvider>{children}</PreferencesProvider>
-          </DataProvider>
+          <SystemAppearance>
+            <DataProvider>
+              <LocaleProvider>{children}</LocaleProvider>
+            </DataProvider>
+          </SystemAppearance>
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

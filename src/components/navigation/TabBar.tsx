@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { OfflineNotice } from '@/components/sync/OfflineNotice';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
+
+/** iOS has no trait for the tab role, so VoiceOver would announce none. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
   { routeName: 'index', titleKey: 'today.title', icon: 'today' },
@@ -36,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName)}
               style={styles.tab}

@@ -1,5 +1,6 @@
 import type { Stack } from 'expo-router';
 import type { ComponentProps } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useTheme } from '@/hooks/useTheme';
@@ -12,7 +13,12 @@ export function useStackProps(): ComponentProps<typeof Stack> {
 
   return {
     screenOptions: { headerShown: false, contentStyle: { backgroundColor: colors.background } },
-    screenLayout: ({ children }) => <OverlayHost>{children}</OverlayHost>,
+    // An iOS modal has other insets than the window, and no provider above it in the view tree.
+    screenLayout: ({ children }) => (
+      <SafeAreaProvider>
+        <OverlayHost>{children}</OverlayHost>
+      </SafeAreaProvider>
+    ),
     unstable_screenErrorBoundary: ErrorScreen,
   };
 }

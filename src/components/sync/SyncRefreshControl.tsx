@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useSyncNow } from '@/hooks/useSync';
@@ -7,11 +8,18 @@ import { useTheme } from '@/hooks/useTheme';
 export function SyncRefreshControl(injectedProps: Pick<RefreshControlProps, 'children' | 'style'>) {
   const { colors } = useTheme();
   const syncNow = useSyncNow();
+  // `syncNow.isPending` turns true a tick too late, after the native spinner has been stopped.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function handleRefresh() {
+    setIsRefreshing(true);
+    syncNow.mutate(undefined, { onSettled: () => setIsRefreshing(false) });
+  }
 
   return (
     <RefreshControl
-      refreshing={syncNow.isPending}
-      onRefresh={() => syncNow.mutate()}
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
       tintColor={colors.textMuted}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surfaceRaised}

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { Platform, StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 
 import { sizes, spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
@@ -7,7 +7,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
-interface FigureInputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+interface FigureInputProps extends Omit<TextInputProps, 'ref' | 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<{ focus: () => void }>;
   label: string;
   value: string;
   onBlur?: () => void;
@@ -15,6 +16,7 @@ interface FigureInputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'o
 
 /** A large number that can be tapped and typed, as wide as its text. */
 export function FigureInput({
+  ref,
   label,
   variant = 'figure',
   onBlur,
@@ -22,6 +24,19 @@ export function FigureInput({
 }: FigureInputProps) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<NativeTextInput>(null);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
+
+  // Android applies selectTextOnFocus at the first layout while focused. This input resizes with
+  // the first typed digit, which would be selected and then replaced by the second.
+  const selectsManually = Platform.OS === 'android';
+
+  function handleFocus() {
+    setIsFocused(true);
+    if (selectsManually) {
+      inputRef.current?.setSelection(0, inputProps.value.length);
+    }
+  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -35,13 +50,14 @@ export function FigureInput({
         {inputProps.value || inputProps.placeholder}
       </Text>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         variant={variant}
         // A keypad without a decimal separator would turn a typed 1.5 into 15.
         inputMode="decimal"
         returnKeyType="done"
-        selectTextOnFocus
-        onFocus={() => setIsFocused(true)}
+        selectTextOnFocus={!selectsManually}
+        onFocus={handleFocus}
         onBlur={handleBlur}
         style={styles.input}
         {...inputProps}

@@ -1,4 +1,10 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { getFontStyle, textVariants, type TextVariant } from '@/constants/typography';
@@ -21,12 +27,16 @@ export function Text({
   ...textProps
 }: TextProps) {
   const { colors, language } = useTheme();
+  const { lineHeight, ...fontStyle } = getFontStyle(variant, language);
+  // Android limits the scale of the font size, but not that of a given line height.
+  const usesFontLineHeight = Platform.OS === 'android' && PixelRatio.getFontScale() > 1;
 
   return (
     <NativeText
       maxFontSizeMultiplier={textVariants[variant].maxScale}
       style={[
-        getFontStyle(variant, language),
+        fontStyle,
+        !usesFontLineHeight && { lineHeight },
         { color: colors[color], textAlign: align },
         variant === 'sectionLabel' && styles.uppercase,
         isTabular && styles.tabular,

@@ -120,6 +120,16 @@ describe('the code screen', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Code is wrong or expired');
   });
 
+  it('replaces a wrong code with one pasted after it', async () => {
+    await renderApp({ isSignedIn });
+    await requestCode();
+    await fillField('Six-digit code', '000000');
+
+    await fillField('Six-digit code', `000000${TEST_CODE}`);
+
+    expect(screen.getByText('Who brings your milk?')).toBeOnTheScreen();
+  });
+
   it('counts down to a resend', async () => {
     await renderApp({ isSignedIn });
     await requestCode();
