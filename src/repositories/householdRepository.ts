@@ -12,10 +12,12 @@ import {
 import type { Database } from './database';
 import { isSameVersion } from './recordData';
 import type { RecordStorage } from './recordStorage';
+import type { SyncHistory } from './syncHistory';
 import { SETTINGS_ID, type LocalRecord, type RecordKey, type RecordUpdate } from './types';
 import {
   createPendingRecord,
   getEditTimestamp,
+  getFillTimestamp,
   getSuccessorTimestamp,
   mergeChange,
 } from './versioning';
@@ -54,7 +56,7 @@ function planEdit(records: RecordStorage, key: RecordKey, data: Data): Write[] {
   return [{ previous, next: createPendingRecord(previous, { ...key, updatedAt, data }) }];
 }
 
-function planSuccessor(previous: LocalRecord | undefined, key: RecordKey, data: Data): Write {
+function planSuccessor(previous: LocalRecord, key: RecordKey, data: Data): Write {
   const updatedAt = getSuccessorTimestamp(previous);
   return { previous, next: createPendingRecord(previous, { ...key, updatedAt, data }) };
 }
@@ -66,7 +68,11 @@ function getEntryKey(entry: EntryData): RecordKey<'entry'> {
 function planFill(records: RecordStorage, entry: EntryData): Write[] {
   const key = getEntryKey(entry);
   const previous = records.findRecord(key);
-  return previous?.data ? [] : [planSuccessor(previous, key, entry)];
+  if (previous?.data) {
+    return [];
+  }
+  const updatedAt = getFillTimestamp(previous, records.getServerTimeMs());
+  return [{ previous, next: createPendingRecord(previous, { ...key, updatedAt, data: entry }) }];
 }
 
 /** Takes only the rate of `repriced`, since a sync may have changed the entry after it was read. */
@@ -82,7 +88,12 @@ function planRepricing(records: RecordStorage, repriced: EntryData): Write[] {
   return [planSuccessor(previous, key, { ...entry, rateMinor, amountMinor })];
 }
 
-function planUndo(records: RecordStorage, write: Write, isOnlyLocal: boolean): RecordUpdate[] {
+function planUndo(
+  records: RecordStorage,
+  syncHistory: SyncHistory,
+  write: Write,
+  isOnlyLocal: boolean,
+): RecordUpdate[] {
   const key = { type: write.next.type, id: write.next.id };
   const current = records.findRecord(key);
   if (!current || !isSameVersion(current, write.next)) {
@@ -92,7 +103,8 @@ function planUndo(records: RecordStorage, write: Write, isOnlyLocal: boolean): R
     // A tombstone would delete an entry from another device that this one has yet to pull.
     return [write.previous ?? key];
   }
-  const { serverCopy } = current;
+  // The write may have replaced another device's version that was pulled only afterwards.
+  const serverCopy = current.serverCopy ?? syncHistory.findReplacedVersion(key);
   const restored = serverCopy
     ? mergeChange(write.previous, { ...key, ...serverCopy })
     : write.previous;
@@ -100,12 +112,12 @@ function planUndo(records: RecordStorage, write: Write, isOnlyLocal: boolean): R
 }
 
 /** The user's writes. Each resolves once storage holds it, as a pending record. */
-export function createHouseholdRepository(database: Database, getExchangeCount: () => number) {
+export function createHouseholdRepository(database: Database, syncHistory: SyncHistory) {
   function commitWrites(planWrites: (records: RecordStorage) => Write[]): Promise<UndoToken> {
     return database.runExclusive(async (records) => {
       const writes = planWrites(records);
       await records.writeRecords(writes.map((write) => write.next));
-      return { writes, exchangeCount: getExchangeCount() };
+      return { writes, exchangeCount: syncHistory.getExchangeCount() };
     });
   }
 
@@ -143,8 +155,8 @@ export function createHouseholdRepository(database: Database, getExchangeCount: 
   /** Reverts in reverse order, and skips a record that has been written since. */
   function undoWrites({ writes, exchangeCount }: UndoToken): Promise<void> {
     return database.runExclusive((records) => {
-      const isOnlyLocal = exchangeCount === getExchangeCount();
-      const updates = writes.flatMap((write) => planUndo(records, write, isOnlyLocal));
+      const isOnlyLocal = exchangeCount === syncHistory.getExchangeCount();
+      const updates = writes.flatMap((write) => planUndo(records, syncHistory, write, isOnlyLocal));
       return records.writeRecords(updates.reverse());
     });
   }

@@ -3,6 +3,7 @@ import { groupBy } from '@/domain/collections';
 import type { Database } from './database';
 import { isSameVersion } from './recordData';
 import type { RecordStorage } from './recordStorage';
+import type { SyncHistory } from './syncHistory';
 import {
   RECORD_TYPES,
   type Change,
@@ -57,9 +58,10 @@ function referencesSupplier({ data, deletedData }: LocalRecord, supplierId: stri
 }
 
 /** The storage side of sync. The queue of uploads is the pending records themselves. */
-export function createSyncRepository({ runExclusive, snapshotStore }: Database) {
-  let exchangeCount = 0;
-
+export function createSyncRepository(
+  { runExclusive, snapshotStore }: Database,
+  syncHistory: SyncHistory,
+) {
   function listUnsyncedRecords(records: RecordStorage): LocalRecord[] {
     const keys: readonly RecordKey[] = snapshotStore.getState().unsyncedRecords;
     return keys.flatMap((key) => records.findRecord(key) ?? []);
@@ -72,7 +74,7 @@ export function createSyncRepository({ runExclusive, snapshotStore }: Database) 
   /** The cursor is written last, so an interrupted merge is pulled again. */
   function storePull(pull: PullResult): Promise<void> {
     return runExclusive(async (records) => {
-      exchangeCount += 1;
+      syncHistory.trackPull();
       if (pull.requiresFullSync) {
         await markAllPending(records);
       }
@@ -96,9 +98,12 @@ export function createSyncRepository({ runExclusive, snapshotStore }: Database) 
   /** Returns the version to upload, or null if the record is no longer pending. */
   function startPush(key: RecordKey): Promise<Change | null> {
     return runExclusive((records) => {
-      exchangeCount += 1;
       const record = records.findRecord(key);
-      return record?.syncState === 'pending' ? record : null;
+      if (record?.syncState !== 'pending') {
+        return null;
+      }
+      syncHistory.trackPush(record);
+      return record;
     });
   }
 
@@ -147,8 +152,6 @@ export function createSyncRepository({ runExclusive, snapshotStore }: Database) 
   }
 
   return {
-    /** Counts stored pulls and started pushes. While it is constant, a write is only local. */
-    getExchangeCount: () => exchangeCount,
     getCursor,
     storePull,
     listPendingKeys,

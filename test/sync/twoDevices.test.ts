@@ -1,5 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
-
 import type { Entry } from '@/domain/records';
 import type { Credentials } from '@/services/api/apiClient';
 import { buildEntry, buildPayment, buildRateChange } from '@test/factories';
@@ -13,6 +11,7 @@ import {
 import { startDevServer, type DevServer } from './support/servers';
 import { syncDevices, type TestDevice } from './support/TestDevice';
 
+const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 /** The real server refuses a future date. */
 const DATE = '2024-11-01';
@@ -27,9 +26,13 @@ function saveEntry(device: TestDevice, overrides: Partial<Entry> = {}) {
   return device.repository.saveEntry({ entry: buildEntry({ date: DATE, ...overrides }) });
 }
 
-/** Two writes within one millisecond would have the same `updatedAt`. */
-function waitForNextTimestamp(): Promise<void> {
-  return setTimeout(5);
+function fillEntry(device: TestDevice, overrides: Partial<Entry> = {}) {
+  return device.repository.fillEntries([buildEntry({ date: DATE, ...overrides })]);
+}
+
+/** Makes the device's next write the later one, even if a slow pull skewed its clock offset. */
+function advanceClock(device: TestDevice): void {
+  device.clockErrorMs += MINUTE_MS;
 }
 
 function expectOnBoth(collection: 'entries' | 'payments', expected: object[]): void {
@@ -58,7 +61,7 @@ describe.each([
 ])('offline writes, when the %s device reconnects first', (_name, reconnectDevices) => {
   it('keeps the later of two saves for one session', async () => {
     await saveEntry(first, { qtyMl: 1000 });
-    await waitForNextTimestamp();
+    advanceClock(second);
     await saveEntry(second, { qtyMl: 1500 });
 
     await reconnectDevices();
@@ -66,9 +69,19 @@ describe.each([
     expectOnBoth('entries', [{ qtyMl: 1500 }]);
   });
 
+  it('keeps the later of two fills', async () => {
+    await fillEntry(first, { qtyMl: 500 });
+    advanceClock(second);
+    await fillEntry(second, { qtyMl: 750 });
+
+    await reconnectDevices();
+
+    expectOnBoth('entries', [{ qtyMl: 750 }]);
+  });
+
   it('keeps a no-delivery entry over a later fill', async () => {
     await saveEntry(first, { status: 'no_delivery' });
-    await second.repository.fillEntries([buildEntry({ date: DATE })]);
+    await fillEntry(second);
 
     await reconnectDevices();
 
@@ -77,7 +90,7 @@ describe.each([
 
   it('keeps a no-delivery entry when a later fill is undone', async () => {
     await saveEntry(first, { status: 'no_delivery' });
-    const undoToken = await second.repository.fillEntries([buildEntry({ date: DATE })]);
+    const undoToken = await fillEntry(second);
     await second.repository.undoWrites(undoToken);
 
     await reconnectDevices();
@@ -87,13 +100,25 @@ describe.each([
 
   it('keeps a no-delivery entry when a later fill is synced and then undone', async () => {
     await saveEntry(first, { status: 'no_delivery' });
-    const undoToken = await second.repository.fillEntries([buildEntry({ date: DATE })]);
+    const undoToken = await fillEntry(second);
     await second.sync();
     await second.repository.undoWrites(undoToken);
 
     await reconnectDevices();
 
     expectOnBoth('entries', [{ status: 'no_delivery' }]);
+  });
+
+  it('keeps a fill made after the other device synced and undid its own', async () => {
+    const undoToken = await fillEntry(first);
+    await first.sync();
+    await first.repository.undoWrites(undoToken);
+    advanceClock(second);
+    await fillEntry(second, { qtyMl: 750 });
+
+    await reconnectDevices();
+
+    expectOnBoth('entries', [{ qtyMl: 750 }]);
   });
 
   it('keeps an entry when the other device saves over it and undoes that', async () => {
@@ -112,6 +137,7 @@ describe.each([
   it('keeps a corrected quantity over a later recomputed rate', async () => {
     await saveEntry(first, { qtyMl: 1000 });
     await syncDevices(first, second);
+    advanceClock(first);
     await saveEntry(first, { qtyMl: 1500 });
     await second.repository.saveRateChange({
       rateChange: buildRateChange({ effectiveFrom: DATE, ratePerLitreMinor: 6400 }),
@@ -124,13 +150,29 @@ describe.each([
   });
 });
 
-it('keeps the first synced of two fills', async () => {
-  await first.repository.fillEntries([buildEntry({ date: DATE, qtyMl: 500 })]);
-  await second.repository.fillEntries([buildEntry({ date: DATE, qtyMl: 750 })]);
-
+it('keeps a fill that is repeated after its undo has reached both devices', async () => {
+  const undoToken = await fillEntry(first);
+  await syncDevices(first, second);
+  await first.repository.undoWrites(undoToken);
   await syncDevices(first, second);
 
-  expectOnBoth('entries', [{ qtyMl: 500 }]);
+  await fillEntry(second, { qtyMl: 750 });
+  await syncDevices(first, second);
+
+  expectOnBoth('entries', [{ qtyMl: 750 }]);
+});
+
+it('restores an entry when the other device saves over it, syncs and undoes that', async () => {
+  await saveEntry(first, { qtyMl: 1500 });
+  await first.sync();
+  advanceClock(second);
+  const undoToken = await saveEntry(second, { qtyMl: 500 });
+  await second.sync();
+
+  await second.repository.undoWrites(undoToken);
+  await syncDevices(second, first);
+
+  expectOnBoth('entries', [{ qtyMl: 1500 }]);
 });
 
 it('keeps the correction of an entry whose device was a day fast', async () => {
@@ -161,7 +203,7 @@ it('keeps a payment deleted when an older PUT arrives afterwards', async () => {
   await first.repository.savePayment({ id: payment.id, payment });
   await syncDevices(first, second);
   await second.repository.savePayment({ id: payment.id, payment: { ...payment, note: 'Edited' } });
-  await waitForNextTimestamp();
+  advanceClock(first);
   await first.repository.deletePayment(payment.id);
 
   // The deletion misses the second device's pull, so that device sends its PUT.

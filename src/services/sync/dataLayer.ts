@@ -1,6 +1,7 @@
 import { createAccountRepository } from '@/repositories/accountRepository';
 import { createDatabase } from '@/repositories/database';
 import { createHouseholdRepository } from '@/repositories/householdRepository';
+import { createSyncHistory } from '@/repositories/syncHistory';
 import { createSyncRepository } from '@/repositories/syncRepository';
 import type { Clock, KeyValueStorage } from '@/repositories/types';
 import { createApiClient, type Fetch } from '@/services/api/apiClient';
@@ -25,8 +26,9 @@ export type DataLayer = ReturnType<typeof createDataLayer>;
 export function createDataLayer({ apiUrl, clock, fetch, storage, tokenStore }: DataLayerOptions) {
   const database = createDatabase(storage, clock);
   const accountRepository = createAccountRepository(database);
-  const syncRepository = createSyncRepository(database);
-  const householdRepository = createHouseholdRepository(database, syncRepository.getExchangeCount);
+  const syncHistory = createSyncHistory();
+  const syncRepository = createSyncRepository(database, syncHistory);
+  const householdRepository = createHouseholdRepository(database, syncHistory);
 
   const authSessionStore = createAuthSessionStore();
   const syncStatusStore = createSyncStatusStore();
