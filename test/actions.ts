@@ -6,7 +6,7 @@ import { toInstant, type LocalDate, type LocalTime } from '@/domain/dates';
 
 import { TODAY } from './factories';
 import { PICKER_TEST_ID } from './fakeServices';
-import { flushUpdates } from './renderApp';
+import { advanceTime, flushUpdates } from './renderApp';
 
 type Name = string | RegExp;
 
@@ -17,6 +17,12 @@ export async function pressControl(role: Role, name: Name): Promise<void> {
 
 export function pressButton(name: Name): Promise<void> {
   return pressControl('button', name);
+}
+
+/** Waits as long as a user takes to read the toast. */
+export async function pressUndo(): Promise<void> {
+  await advanceTime(1000);
+  await pressButton('Undo');
 }
 
 export function selectOption(name: Name): Promise<void> {

@@ -1,5 +1,4 @@
 import { createAccount } from '../support/accounts';
-import { buildSupplier } from '../support/factories';
 import { expect, test } from '../support/fixtures';
 import { TYPICAL_HOUSEHOLD } from '../support/households';
 
@@ -19,9 +18,7 @@ test('Today', async ({ phone, page, context, t, captureScreen }) => {
 });
 
 test('Today without a supplier', async ({ phone, page, t, captureScreen }) => {
-  await phone.openAppSignedIn(
-    await createAccount({ suppliers: [buildSupplier({ active: false })] }),
-  );
+  await phone.openAppSignedIn(await createAccount({ suppliers: [] }));
   await expect(page.getByText(t('common.noSupplier.title'))).toBeVisible();
   await captureScreen('today-empty');
 });

@@ -1,143 +1,56 @@
-import { sumBy } from './collections';
-import type { LocalDate } from './dates';
-import { applyRate, selectEntries, sumEntries } from './entries';
-import { listUnloggedEntries } from './fill';
-import { computeAmountMinor } from './money';
-import { getRateMinor } from './rates';
-import type { EntryData, Household, Supplier } from './records';
-import { buildUsualEntry } from './schedule';
-import { sumByRate } from './statement';
-import type { PeriodSummary } from './summary';
-
-/** `changeMinor` is by how much the cause would raise the bill above the household's total. */
-export type BillExplanation = { changeMinor: number } & (
-  | { cause: 'noDeliveryCharged' | 'unloggedDays'; dates: LocalDate[] }
-  | { cause: 'singleRate'; rateMinor: number }
-  | { cause: 'earlierBalance' | 'roundedOnce' }
-);
+import { listExplanations, type BillContext, type BillExplanation } from './billExplanations';
+import { groupBy } from './collections';
 
 export interface BillCheck {
   /** Positive if the bill is higher than the household's total. */
   differenceMinor: number;
   exactExplanations: BillExplanation[];
+  /** Two causes that explain the difference together. Empty if one explains it alone. */
+  combinedExplanations: BillExplanation[];
   /** Causes that would move the total in the bill's direction, by another amount. */
   otherExplanations: BillExplanation[];
 }
 
-export interface BillContext {
-  household: Household;
-  supplier: Supplier;
-  /** The supplier's summary for the bill's period. */
-  summary: PeriodSummary;
-  today: LocalDate;
-}
-
-// Each `list…Variants` function returns the ways in which a supplier could apply one cause.
-
-function explainByEntries(
-  cause: 'noDeliveryCharged' | 'unloggedDays',
-  entries: readonly EntryData[],
-): BillExplanation {
-  const dates = [...new Set(entries.map((entry) => entry.date))];
-  return { cause, dates, changeMinor: sumEntries(entries).totalMinor };
-}
-
-function listNoDeliveryVariants({ household, supplier, summary }: BillContext): BillExplanation[] {
-  const usualEntries = selectEntries(household, summary.range, supplier.id)
-    .filter((entry) => entry.status === 'no_delivery')
-    .map((entry) => buildUsualEntry(household, supplier, entry.date, entry.session));
-  return [explainByEntries('noDeliveryCharged', usualEntries)];
-}
-
-/** The missed days alone, or also today and the days before the schedule started. */
-function listUnloggedVariants({
-  household,
-  supplier,
-  summary,
-  today,
-}: BillContext): BillExplanation[] {
-  const missedEntries = summary.days.flatMap((day) => day.missingEntries);
-  const unloggedEntries = listUnloggedEntries(household, [supplier], summary.range).filter(
-    (entry) => entry.date <= today,
-  );
-  return [missedEntries, unloggedEntries].map((entries) =>
-    explainByEntries('unloggedDays', entries),
-  );
-}
-
-/** Any rate of the period or today's rate, rounded daily or once. */
-function listSingleRateVariants({
-  household,
-  supplier,
-  summary,
-  today,
-}: BillContext): BillExplanation[] {
-  const deliveries = selectEntries(household, summary.range, supplier.id).filter(
-    (entry) => entry.status === 'delivered',
-  );
-  const ratesMinor = new Set([
-    ...deliveries.filter((entry) => !entry.isRateOverridden).map((entry) => entry.rateMinor),
-    getRateMinor(supplier, household.rateChanges, summary.range.to),
-    getRateMinor(supplier, household.rateChanges, today),
-  ]);
-
-  return [...ratesMinor]
-    .filter((rateMinor) => deliveries.some((entry) => entry.rateMinor !== rateMinor))
-    .flatMap((rateMinor) => {
-      const roundedDaily = sumEntries(deliveries.map((entry) => applyRate(entry, rateMinor)));
-      const totalsMinor = [roundedDaily.totalMinor, computeAmountMinor(summary.totalMl, rateMinor)];
-      return totalsMinor.map((totalMinor) => ({
-        cause: 'singleRate',
-        rateMinor,
-        changeMinor: totalMinor - summary.totalMinor,
-      }));
-    });
-}
-
-/** The opening balance, after or before the period's payments. */
-function listEarlierBalanceVariants({ summary }: BillContext): BillExplanation[] {
-  const { openingBalanceMinor, paidMinor } = summary;
-  if (openingBalanceMinor === 0) {
-    return [];
+function findExactPair(
+  explanations: BillExplanation[],
+  differenceMinor: number,
+): BillExplanation[] {
+  for (const first of explanations) {
+    const second = explanations.find(
+      ({ cause, changeMinor }) =>
+        cause !== first.cause && changeMinor + first.changeMinor === differenceMinor,
+    );
+    if (second) {
+      return [first, second];
+    }
   }
-  return [openingBalanceMinor - paidMinor, openingBalanceMinor].map((changeMinor) => ({
-    cause: 'earlierBalance',
-    changeMinor,
-  }));
+  return [];
 }
 
-function listRoundingVariants({ summary }: BillContext): BillExplanation[] {
-  const totalMinor = sumBy(sumByRate(summary.days), ({ totalMl, rateMinor }) =>
-    computeAmountMinor(totalMl, rateMinor),
+/** Returns the variant of each cause that is nearest the difference and has its sign, nearest first. */
+function selectClosestVariants(
+  explanations: BillExplanation[],
+  differenceMinor: number,
+): BillExplanation[] {
+  const getDistance = ({ changeMinor }: BillExplanation) => Math.abs(changeMinor - differenceMinor);
+  const candidates = explanations
+    .filter(({ changeMinor }) => changeMinor * differenceMinor > 0)
+    .sort((first, second) => getDistance(first) - getDistance(second));
+  return [...groupBy(candidates, ({ cause }) => cause).values()].flatMap((variants) =>
+    variants.slice(0, 1),
   );
-  return [{ cause: 'roundedOnce', changeMinor: totalMinor - summary.totalMinor }];
 }
 
-/** Compares a bill with the records, and keeps the closest variant of each cause. */
 export function checkBill(context: BillContext, billMinor: number): BillCheck {
   const differenceMinor = billMinor - context.summary.totalMinor;
+  const explanations = listExplanations(context);
+  const closest = selectClosestVariants(explanations, differenceMinor);
 
-  function compareDistance(first: BillExplanation, second: BillExplanation): number {
-    return (
-      Math.abs(first.changeMinor - differenceMinor) - Math.abs(second.changeMinor - differenceMinor)
-    );
-  }
+  const exactExplanations = closest.filter(({ changeMinor }) => changeMinor === differenceMinor);
+  const isUnexplained = differenceMinor !== 0 && exactExplanations.length === 0;
+  const combinedExplanations = isUnexplained ? findExactPair(explanations, differenceMinor) : [];
+  const listedCauses = [...exactExplanations, ...combinedExplanations].map(({ cause }) => cause);
+  const otherExplanations = closest.filter(({ cause }) => !listedCauses.includes(cause));
 
-  const variantsByCause = [
-    listNoDeliveryVariants(context),
-    listUnloggedVariants(context),
-    listSingleRateVariants(context),
-    listEarlierBalanceVariants(context),
-    listRoundingVariants(context),
-  ];
-  const explanations = variantsByCause
-    .map((variants) => variants.filter(({ changeMinor }) => changeMinor * differenceMinor > 0))
-    .flatMap((variants) => variants.sort(compareDistance).slice(0, 1))
-    .sort(compareDistance);
-
-  return {
-    differenceMinor,
-    exactExplanations: explanations.filter(({ changeMinor }) => changeMinor === differenceMinor),
-    otherExplanations: explanations.filter(({ changeMinor }) => changeMinor !== differenceMinor),
-  };
+  return { differenceMinor, exactExplanations, combinedExplanations, otherExplanations };
 }

@@ -26,7 +26,7 @@ export function listDeliveries(
 /** Returns the delivery to log now: the only one, or the one of `session`, unless it is saved. */
 export function findOpenDelivery(
   deliveries: readonly Delivery[],
-  session: Session,
+  session: Session | undefined,
 ): Delivery | undefined {
   return deliveries.find(
     (delivery) => !delivery.savedEntry && (deliveries.length === 1 || delivery.session === session),

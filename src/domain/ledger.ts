@@ -1,76 +1,77 @@
 import { compareStrings } from './collections';
 import { getMonth, MIN_DATE, type LocalDate, type Month } from './dates';
 import { compareNewestFirst } from './payments';
-import type { Household, Payment, Supplier } from './records';
+import type { Entry, Household, Payment, Supplier } from './records';
 
-interface BaseLine {
+export type LedgerLine = {
   id: string;
+  /** For milk, the date of its last entry. */
   date: LocalDate;
   /** Positive if the line raises what is due. */
   changeMinor: number;
-}
-
-type InitialBalanceLine = BaseLine & { type: 'initialBalance' };
-type MilkLine = BaseLine & { type: 'milk'; month: Month; totalMl: number };
-type PaymentLine = BaseLine & { type: 'payment'; payment: Payment };
-
-export type LedgerLine = InitialBalanceLine | MilkLine | PaymentLine;
-
-export interface LedgerItem {
-  id: string;
-  line: LedgerLine;
-  /** The running balance after `line`. */
+  /** The running balance after the line. */
   balanceMinor: number;
-}
+} & (
+  | { type: 'initialBalance' }
+  | { type: 'milk'; month: Month; firstDate: LocalDate; totalMl: number }
+  | { type: 'payment'; payment: Payment }
+);
 
-/** A month's milk is dated by its last entry, so that a payment made afterwards follows it. */
-function listMilkLines({ entries }: Household, supplierId: string): MilkLine[] {
-  const lines: MilkLine[] = [];
-  for (const entry of entries.filter((candidate) => candidate.supplierId === supplierId)) {
-    let line = lines.at(-1);
-    if (!line || !entry.date.startsWith(line.month)) {
-      const month = getMonth(entry.date);
-      line = { type: 'milk', id: month, month, date: entry.date, totalMl: 0, changeMinor: 0 };
-      lines.push(line);
-    }
-    line.date = entry.date;
-    line.totalMl += entry.qtyMl;
-    line.changeMinor += entry.amountMinor;
-  }
-  return lines;
-}
-
-function listPaymentLines({ payments }: Household, supplierId: string): PaymentLine[] {
-  return payments
+/** Oldest first. The sort is stable, so on one date the entries stay before the payments. */
+function listRecords(household: Household, supplierId: string): (Entry | Payment)[] {
+  const entries = household.entries.filter((entry) => entry.supplierId === supplierId);
+  const payments = household.payments
     .filter((payment) => payment.supplierId === supplierId)
     .sort(compareNewestFirst)
-    .reverse()
-    .map((payment) => ({
-      type: 'payment',
-      id: payment.id,
-      date: payment.date,
-      changeMinor: -payment.amountMinor,
-      payment,
-    }));
+    .reverse();
+  return [...entries, ...payments].sort((first, second) => compareStrings(first.date, second.date));
 }
 
-/** Returns how the supplier's balance came about, newest first. */
-export function buildLedger(household: Household, supplier: Supplier): LedgerItem[] {
-  // The sort is stable, so on one date the milk stays before the payments.
-  const lines: LedgerLine[] = [
-    ...listMilkLines(household, supplier.id),
-    ...listPaymentLines(household, supplier.id),
-  ].sort((first, second) => compareStrings(first.date, second.date));
+function appendPayment(lines: LedgerLine[], payment: Payment): void {
+  const { id, date, amountMinor } = payment;
+  const balanceMinor = (lines.at(-1)?.balanceMinor ?? 0) - amountMinor;
+  lines.push({ type: 'payment', id, date, payment, changeMinor: -amountMinor, balanceMinor });
+}
 
-  if (supplier.initialBalanceMinor !== 0) {
-    const changeMinor = supplier.initialBalanceMinor;
-    lines.unshift({ type: 'initialBalance', id: supplier.id, date: MIN_DATE, changeMinor });
+function appendEntry(lines: LedgerLine[], { id, date, qtyMl, amountMinor }: Entry): void {
+  const lastLine = lines.at(-1);
+  const month = getMonth(date);
+  const balanceMinor = (lastLine?.balanceMinor ?? 0) + amountMinor;
+
+  if (lastLine?.type === 'milk' && lastLine.month === month) {
+    lastLine.date = date;
+    lastLine.totalMl += qtyMl;
+    lastLine.changeMinor += amountMinor;
+    lastLine.balanceMinor = balanceMinor;
+  } else {
+    const milk = { month, firstDate: date, totalMl: qtyMl };
+    lines.push({ type: 'milk', id, date, ...milk, changeMinor: amountMinor, balanceMinor });
   }
+}
 
-  let balanceMinor = 0;
-  const items = lines.map((line) => {
-    balanceMinor += line.changeMinor;
-    return { id: line.id, line, balanceMinor };
-  });
-  return items.reverse();
+/**
+ * Returns how the supplier's balance came about, newest first. A payment splits its month's milk,
+ * so that each running balance is the true one of its date.
+ */
+export function buildLedger(household: Household, supplier: Supplier): LedgerLine[] {
+  const { id, initialBalanceMinor: balanceMinor } = supplier;
+  const lines: LedgerLine[] = [];
+
+  if (balanceMinor !== 0) {
+    lines.push({
+      type: 'initialBalance',
+      id,
+      date: MIN_DATE,
+      changeMinor: balanceMinor,
+      balanceMinor,
+    });
+  }
+  for (const record of listRecords(household, id)) {
+    if ('method' in record) {
+      appendPayment(lines, record);
+    } else {
+      appendEntry(lines, record);
+    }
+  }
+  return lines.reverse();
 }

@@ -1,3 +1,4 @@
+import { groupBy } from './collections';
 import { MAX_DATE, MIN_DATE, type DateRange, type LocalDate } from './dates';
 import { selectEntries } from './entries';
 import { compareNewestFirst, sumPayments } from './payments';
@@ -5,8 +6,8 @@ import { getPresetRange } from './rangePresets';
 import type { Household, Payment, PaymentData, PaymentMethod, Supplier } from './records';
 
 export interface PaymentSuggestion {
-  /** Null for the full balance. */
-  throughDate: LocalDate | null;
+  /** `MAX_DATE` for the full balance. */
+  throughDate: LocalDate;
   amountMinor: number;
   /** Null if only the initial balance is unpaid. */
   period: DateRange | null;
@@ -25,9 +26,9 @@ function selectSupplierPayments({ payments }: Household, supplierId: string): Pa
 function buildSuggestion(
   household: Household,
   supplier: Supplier,
-  throughDate: LocalDate | null,
+  throughDate: LocalDate,
 ): PaymentSuggestion {
-  const range = { from: MIN_DATE, to: throughDate ?? MAX_DATE };
+  const range = { from: MIN_DATE, to: throughDate };
   const paidMinor = sumPayments(selectSupplierPayments(household, supplier.id));
   let amountMinor = supplier.initialBalanceMinor - paidMinor;
   const unpaidDates: LocalDate[] = [];
@@ -40,7 +41,7 @@ function buildSuggestion(
   }
 
   const from = unpaidDates[0];
-  const to = throughDate ?? unpaidDates.at(-1);
+  const to = throughDate === MAX_DATE ? unpaidDates.at(-1) : throughDate;
   return { throughDate, amountMinor, period: from && to ? { from, to } : null };
 }
 
@@ -51,7 +52,7 @@ export function listPaymentSuggestions(
   today: LocalDate,
 ): PaymentSuggestion[] {
   const throughDates = [
-    null,
+    MAX_DATE,
     getPresetRange('lastWeek', today).to,
     getPresetRange('lastMonth', today).to,
   ];
@@ -73,8 +74,27 @@ export function getLastMethod(household: Household, supplierId: string): Payment
   return latestPayment?.method ?? 'cash';
 }
 
-export function hasDuplicatePayment(household: Household, payment: PaymentData): boolean {
-  return selectSupplierPayments(household, payment.supplierId).some(
-    (other) => other.date === payment.date && other.amountMinor === payment.amountMinor,
+function isSameTransaction(first: PaymentData, second: PaymentData): boolean {
+  return (
+    first.supplierId === second.supplierId &&
+    first.date === second.date &&
+    first.amountMinor === second.amountMinor
   );
+}
+
+export function hasDuplicatePayment({ payments }: Household, payment: PaymentData): boolean {
+  return payments.some((other) => isSameTransaction(other, payment));
+}
+
+/** Two devices can each record one payment before either has pulled the other's. */
+export function findDuplicatePaymentIds(payments: readonly Payment[]): Set<string> {
+  const ids = new Set<string>();
+  for (const dayPayments of groupBy(payments, (payment) => payment.date).values()) {
+    for (const payment of dayPayments) {
+      if (dayPayments.some((other) => other !== payment && isSameTransaction(other, payment))) {
+        ids.add(payment.id);
+      }
+    }
+  }
+  return ids;
 }

@@ -1,4 +1,4 @@
-import { addDays, MAX_DATE, type LocalDate } from './dates';
+import { addDays, MAX_DATE } from './dates';
 import { applyRate, selectEntries, sumEntries } from './entries';
 import { getRateMinor } from './rates';
 import type { EntryData, Household, RateChangeData, Supplier } from './records';
@@ -9,16 +9,20 @@ export interface Repricing {
   balanceChangeMinor: number;
 }
 
-function getLastDateInForce({ rateChanges }: Household, change: RateChangeData): LocalDate {
-  const nextChange = rateChanges.find(
+export function findNextRateChange(
+  { rateChanges }: Household,
+  change: RateChangeData,
+): RateChangeData | undefined {
+  return rateChanges.find(
     (other) => other.supplierId === change.supplierId && other.effectiveFrom > change.effectiveFrom,
   );
-  return nextChange ? addDays(nextChange.effectiveFrom, -1) : MAX_DATE;
 }
 
 /** Applies `change` to saved entries, up to the next rate change. A rate set by hand stays. */
 export function planRepricing(household: Household, change: RateChangeData): Repricing {
-  const range = { from: change.effectiveFrom, to: getLastDateInForce(household, change) };
+  const nextChange = findNextRateChange(household, change);
+  const lastDate = nextChange ? addDays(nextChange.effectiveFrom, -1) : MAX_DATE;
+  const range = { from: change.effectiveFrom, to: lastDate };
   const savedEntries = selectEntries(household, range, change.supplierId)
     .filter((entry) => entry.status === 'delivered' && !entry.isRateOverridden)
     .filter((entry) => entry.rateMinor !== change.ratePerLitreMinor);

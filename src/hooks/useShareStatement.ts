@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { DateRange } from '@/domain/dates';
+import { computeAmountMinor } from '@/domain/money';
 import type { Payment } from '@/domain/records';
 import { joinEqualDays, sumByRate, type DayRun, type RateTotals } from '@/domain/statement';
 import { summarizePeriod } from '@/domain/summary';
@@ -36,23 +37,26 @@ export function useShareStatement(): (supplierId: string, range: DateRange) => P
   }
 
   function formatRun(run: DayRun): string {
-    return `${formatter.formatDateRange(run.range)}: ${describeRun(run)}`;
+    return `${formatter.formatShortDateRange(run.range)}: ${describeRun(run)}`;
   }
 
   function formatRateTotals({ rateMinor, totalMl, totalMinor }: RateTotals): string {
-    return t('statement.rateLine', {
+    const line = t('statement.rateLine', {
       quantity: formatter.formatLitres(totalMl),
       rate: formatter.formatMoney(rateMinor),
       amount: formatter.formatMoney(totalMinor),
     });
+    const isPlainProduct = computeAmountMinor(totalMl, rateMinor) === totalMinor;
+    return isPlainProduct ? line : t('statement.roundedDaily', { line });
   }
 
   function formatPayment({ date, amountMinor, method }: Payment): string {
     const methodName = t(`payments.methods.${method}`);
-    return `${formatter.formatDate(date)}: ${formatter.formatMoney(amountMinor)} (${methodName})`;
+    return `${formatter.formatShortDate(date)}: ${formatter.formatMoney(amountMinor)} (${methodName})`;
   }
 
-  return (supplierId, range) => {
+  return (supplierId, { from, to }) => {
+    const range = { from, to: to < today ? to : today };
     const summary = summarizePeriod(household, { range, today, supplierId });
     const sections = [
       formatSection(t('statement.title'), [

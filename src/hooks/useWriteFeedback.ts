@@ -1,36 +1,42 @@
 import { useTranslation } from 'react-i18next';
 
 import { playSuccessHaptic } from '@/services/device/haptics';
-import { showToast } from '@/stores/toastStore';
+import { showToast, type Toast } from '@/stores/toastStore';
 
 import { useUndo, type UndoToken } from './useUndo';
 
-type ReportWrite = (write: Promise<UndoToken | void>, successMessage?: string) => Promise<boolean>;
+type Write = Promise<UndoToken | UndoToken[] | void>;
 
 /**
  * Returns a function that awaits a storage write, shows its outcome in a toast, with Undo if the
- * write resolves to a token, and resolves to whether the write succeeded.
+ * write resolves to tokens, and resolves to whether the write succeeded.
  */
-export function useWriteFeedback(): ReportWrite {
+export function useWriteFeedback(): (write: Write, successMessage?: string) => Promise<boolean> {
   const { t } = useTranslation();
   const undo = useUndo();
 
-  const reportWrite: ReportWrite = async (write, successMessage) => {
+  async function undoWrites(tokens: UndoToken[]): Promise<void> {
+    await Promise.all(tokens.map((token) => undo.mutateAsync(token)));
+  }
+
+  function buildUndoAction(tokens: UndoToken[]): Toast['action'] {
+    const onPress = () => reportWrite(undoWrites(tokens), t('common.undone'));
+    return tokens.length > 0 ? { label: t('common.undo'), onPress } : undefined;
+  }
+
+  async function reportWrite(write: Write, successMessage?: string): Promise<boolean> {
     try {
-      const undoToken = await write;
+      const tokens = [(await write) ?? []].flat();
       playSuccessHaptic();
-      if (successMessage && undoToken) {
-        const onPress = () => reportWrite(undo.mutateAsync(undoToken));
-        showToast({ message: successMessage, action: { label: t('common.undo'), onPress } });
-      } else if (successMessage) {
-        showToast({ message: successMessage });
+      if (successMessage) {
+        showToast({ message: successMessage, action: buildUndoAction(tokens) });
       }
       return true;
     } catch {
       showToast({ message: t('common.writeFailed') });
       return false;
     }
-  };
+  }
 
   return reportWrite;
 }

@@ -29,6 +29,10 @@ export interface DateFormatter {
   formatFullDate: (date: LocalDate) => string;
   /** `1–7 Jan`, `28 Jan – 3 Feb` or `7 Jan` */
   formatDateRange: (range: DateRange) => string;
+  /** `23 Jan` in any year, for use under a heading that has the year. */
+  formatShortDate: (date: LocalDate) => string;
+  /** `1–7 Jan` in any year, likewise. */
+  formatShortDateRange: (range: DateRange) => string;
   /** `January` for a whole month, otherwise the date range. */
   formatPeriod: (range: DateRange) => string;
   /** `January 2027` */
@@ -79,17 +83,24 @@ export function createDateFormatter(
     return date === addDays(today, -1) ? t('common.yesterday') : formatWeekdayDate(date);
   }
 
-  function formatDateRange({ from, to }: DateRange): string {
+  function formatShortDate(date: LocalDate): string {
+    return applyPattern(date, 'D MMM');
+  }
+
+  /** Prefixes `endText` with the parts of the start date that differ from the end date. */
+  function joinRange({ from, to }: DateRange, endText: string): string {
     if (from === to) {
-      return formatDate(to);
+      return endText;
     }
     if (getMonth(from) === getMonth(to)) {
-      return `${getDayOfMonth(from)}–${formatDate(to)}`;
+      return `${getDayOfMonth(from)}–${endText}`;
     }
-    if (getYear(from) === getYear(to)) {
-      return `${applyPattern(from, 'D MMM')} – ${formatDate(to)}`;
-    }
-    return `${formatFullDate(from)} – ${formatDate(to)}`;
+    const startText = getYear(from) === getYear(to) ? formatShortDate(from) : formatFullDate(from);
+    return `${startText} – ${endText}`;
+  }
+
+  function formatDateRange(range: DateRange): string {
+    return joinRange(range, formatDate(range.to));
   }
 
   function formatPeriod(range: DateRange): string {
@@ -105,6 +116,8 @@ export function createDateFormatter(
     formatRelativeDate,
     formatFullDate,
     formatDateRange,
+    formatShortDate,
+    formatShortDateRange: (range) => joinRange(range, formatShortDate(range.to)),
     formatPeriod,
     formatMonth: (month) => applyPattern(month, 'MMMM YYYY'),
     formatMonthName: (month) => applyPattern(month, 'MMMM'),

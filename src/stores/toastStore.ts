@@ -6,14 +6,14 @@ export interface Toast {
 }
 
 interface ToastState {
-  toast: Toast | null;
+  toast: (Toast & { shownAtMs: number }) | null;
 }
 
 export const useToastStore = create<ToastState>(() => ({ toast: null }));
 
 /** Replaces the visible toast. */
 export function showToast(toast: Toast): void {
-  useToastStore.setState({ toast });
+  useToastStore.setState({ toast: { ...toast, shownAtMs: Date.now() } });
 }
 
 export function hideToast(): void {

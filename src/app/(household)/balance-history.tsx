@@ -11,7 +11,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { getBalanceStatus } from '@/domain/balance';
 import { getYear } from '@/domain/dates';
-import { buildLedger, type LedgerItem } from '@/domain/ledger';
+import { buildLedger, type LedgerLine } from '@/domain/ledger';
 import { findSupplier } from '@/domain/suppliers';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold } from '@/hooks/useHousehold';
@@ -31,7 +31,7 @@ export default function BalanceHistoryScreen() {
   const balanceMinor = ledger[0]?.balanceMinor ?? 0;
   const status = getBalanceStatus(balanceMinor);
 
-  function getGroupTitle({ line }: LedgerItem): string {
+  function getGroupTitle(line: LedgerLine): string {
     return line.type === 'initialBalance' ? t('ledger.earlier') : String(getYear(line.date));
   }
 
@@ -48,7 +48,7 @@ export default function BalanceHistoryScreen() {
         items={ledger}
         getGroupKey={getGroupTitle}
         renderGroupHeader={(title) => <SectionHeader title={title} />}
-        renderRow={(item) => <LedgerRow item={item} supplierId={supplier.id} />}
+        renderRow={(line) => <LedgerRow line={line} supplierId={supplier.id} />}
         header={
           <FigureCard
             label={t(`common.balanceStatus.${status}`)}

@@ -13,7 +13,7 @@ export default function EntryEditorScreen() {
   const household = useHousehold();
   const today = useToday();
   const date = isLocalDate(params.date) ? params.date : today;
-  // Held in state, so that a sync does not replace the entry under the form.
+  // Held in state, so that a sync does not switch the form to another entry.
   const [entry, setEntry] = useState(() => findEntryToEdit(household, { ...params, date }));
   const [formKey, setFormKey] = useState(0);
 

@@ -19,7 +19,7 @@ function createDraft(
 ): PaymentDraft | undefined {
   if (params.id) {
     const payment = household.payments.find(({ id }) => id === params.id);
-    return payment && { id: payment.id, isNew: false, payment };
+    return payment && { id: payment.id, isNew: false, payment, suggestionDate: null };
   }
 
   const supplier = findDefaultSupplier(household, params.supplierId);
@@ -37,7 +37,7 @@ function createDraft(
     note: '',
     createdAt: new Date().toISOString(),
   };
-  return { id: createId(), isNew: true, payment };
+  return { id: createId(), isNew: true, payment, suggestionDate: fullBalance?.throughDate ?? null };
 }
 
 export default function PaymentEditorScreen() {

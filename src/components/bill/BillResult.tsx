@@ -4,7 +4,8 @@ import { FigureCard } from '@/components/ui/FigureCard';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { checkBill, type BillContext, type BillExplanation } from '@/domain/billCheck';
+import { checkBill } from '@/domain/billCheck';
+import type { BillContext, BillExplanation } from '@/domain/billExplanations';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { ExplanationRow } from './ExplanationRow';
@@ -52,7 +53,10 @@ export function BillResult({ context, billMinor }: BillResultProps) {
     );
   }
 
-  const { differenceMinor, exactExplanations, otherExplanations } = checkBill(context, billMinor);
+  const { differenceMinor, exactExplanations, combinedExplanations, otherExplanations } = checkBill(
+    context,
+    billMinor,
+  );
   const caption = `${t('bill.records')}: ${formatTotals(summary)}`;
   if (differenceMinor === 0) {
     return (
@@ -73,7 +77,10 @@ export function BillResult({ context, billMinor }: BillResultProps) {
         caption={caption}
       />
       <ExplanationSection title={t('bill.exactSection')} explanations={exactExplanations} isExact />
-      {exactExplanations.length === 0 && <Notice message={t('bill.noExactCause')} />}
+      <ExplanationSection title={t('bill.combinedSection')} explanations={combinedExplanations} />
+      {exactExplanations.length + combinedExplanations.length === 0 && (
+        <Notice message={t('bill.noExactCause')} />
+      )}
       <ExplanationSection title={t('bill.otherSection')} explanations={otherExplanations} />
     </>
   );

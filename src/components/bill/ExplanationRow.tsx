@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Tile } from '@/components/ui/Tile';
-import type { BillExplanation } from '@/domain/billCheck';
+import type { BillExplanation } from '@/domain/billExplanations';
 import { joinConsecutiveDates } from '@/domain/dates';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -12,6 +12,7 @@ const CAUSE_TILES = {
   unloggedDays: { icon: 'calendar-outline' },
   singleRate: { icon: 'pricetag-outline' },
   earlierBalance: { icon: 'wallet-outline' },
+  paymentsDeducted: { icon: 'cash-outline' },
   roundedOnce: { icon: 'calculator-outline' },
 } as const;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import type { LocalDate } from '@/domain/dates';
-import { selectDayEntries } from '@/domain/entries';
+import { findEntry, selectDayEntries } from '@/domain/entries';
 import { suggestNewEntry } from '@/domain/entryEditing';
 import type { Entry, EntryData } from '@/domain/records';
 import { getInitials, getSupplierName } from '@/domain/suppliers';
@@ -44,7 +44,7 @@ export function DayEntryChips({ date, selectedId, onSelect }: DayEntryChipsProps
           />
         );
       })}
-      {newEntry && (
+      {newEntry && !findEntry(household, newEntry) && (
         <Chip
           role="radio"
           icon="add"

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { DeletedElsewhereNotice } from '@/components/sync/DeletedElsewhereNotice';
 import { Button } from '@/components/ui/Button';
 import { FormNoteField } from '@/components/ui/FormNoteField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { applyQuantity } from '@/domain/entries';
+import { applyQuantity, findEntry } from '@/domain/entries';
 import { findReplacedEntry, getUsualRateMinor, isSavedEntry } from '@/domain/entryEditing';
 import { getEntryId, type Entry, type EntryData } from '@/domain/records';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -28,13 +29,15 @@ interface EntryEditorProps {
   onSwitchEntry: (entry: Entry | EntryData) => void;
 }
 
-export function EntryEditor({ entry, onSwitchEntry }: EntryEditorProps) {
+export function EntryEditor({ entry: openedEntry, onSwitchEntry }: EntryEditorProps) {
   const { t } = useTranslation();
   const { describeEntry } = useEntryLabels();
   const household = useHousehold();
   const saveEntry = useSaveEntry();
   const deleteEntry = useDeleteEntry();
   const reportWrite = useWriteFeedback();
+  const storedEntry = isSavedEntry(openedEntry) ? findEntry(household, openedEntry) : undefined;
+  const entry = storedEntry ?? openedEntry;
   const form = useEntryForm(entry);
   const key = useEntryKey(form);
   const { confirmDiscard, closeWithoutPrompt } = useDiscardGuard(form.formState.isDirty);
@@ -108,6 +111,7 @@ export function EntryEditor({ entry, onSwitchEntry }: EntryEditorProps) {
       }
     >
       <ScrollContent>
+        {savedId && !storedEntry && !isWritten && <DeletedElsewhereNotice />}
         <DayEntryChips date={entry.date} selectedId={savedId} onSelect={switchEntry} />
         <EntryKeyFields form={form} isNew={!savedId} />
         {replacementMessage && !isWritten && (

@@ -38,6 +38,7 @@ function clearHiddenFields({ isNoDelivery, isRateOverridden, ...input }: EntryFo
   };
 }
 
+/** Unedited fields follow `entry`, so that a save keeps what a sync brought meanwhile. */
 export function useEntryForm(entry: EntryData): EntryForm {
   const { formatMoneyInput, formatNumber } = useFormatter();
   const schemas = useFieldSchemas();
@@ -56,7 +57,8 @@ export function useEntryForm(entry: EntryData): EntryForm {
 
   return useForm<EntryFormInput, unknown, EntryFormOutput>({
     resolver: zodResolver(z.transform(clearHiddenFields).pipe(outputSchema)),
-    defaultValues: {
+    resetOptions: { keepDirtyValues: true },
+    values: {
       supplierId: entry.supplierId,
       date: entry.date,
       session: entry.session,

@@ -7,20 +7,29 @@ import { Row } from '@/components/ui/Row';
 import { RowValue } from '@/components/ui/RowValue';
 import { Tile } from '@/components/ui/Tile';
 import { paymentMethodTiles } from '@/constants/icons';
-import type { LedgerItem } from '@/domain/ledger';
+import type { LedgerLine } from '@/domain/ledger';
 import { useFormatter } from '@/hooks/useFormatter';
 
 interface LedgerRowProps {
-  item: LedgerItem;
+  line: LedgerLine;
   supplierId: string;
 }
 
-export function LedgerRow({ item: { line, balanceMinor }, supplierId }: LedgerRowProps) {
+export function LedgerRow({ line, supplierId }: LedgerRowProps) {
   const { t } = useTranslation();
-  const { formatBalance, formatDate, formatLitres, formatMoneyChange, formatMonthName } =
-    useFormatter();
+  const {
+    formatBalance,
+    formatShortDateRange,
+    formatShortDate,
+    formatLitres,
+    formatMoneyChange,
+    formatMonthName,
+  } = useFormatter();
   const amounts = (
-    <RowValue value={formatMoneyChange(line.changeMinor)} caption={formatBalance(balanceMinor)} />
+    <RowValue
+      value={formatMoneyChange(line.changeMinor)}
+      caption={formatBalance(line.balanceMinor)}
+    />
   );
 
   switch (line.type) {
@@ -38,7 +47,7 @@ export function LedgerRow({ item: { line, balanceMinor }, supplierId }: LedgerRo
         <Row
           leading={<Tile icon="water-outline" />}
           title={t('today.milkInMonth', { month: formatMonthName(line.month) })}
-          subtitle={formatLitres(line.totalMl)}
+          subtitle={`${formatShortDateRange({ from: line.firstDate, to: line.date })} · ${formatLitres(line.totalMl)}`}
           trailing={amounts}
           onPress={() =>
             router.navigate({
@@ -53,7 +62,7 @@ export function LedgerRow({ item: { line, balanceMinor }, supplierId }: LedgerRo
         <Row
           leading={<Tile {...paymentMethodTiles[line.payment.method]} />}
           title={t('payments.payment')}
-          subtitle={formatDate(line.date)}
+          subtitle={formatShortDate(line.date)}
           trailing={amounts}
           onPress={() => openPaymentEditor({ id: line.id })}
         >

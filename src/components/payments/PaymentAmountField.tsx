@@ -13,16 +13,16 @@ import { IconLabel } from '@/components/ui/IconLabel';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { computeBalanceMinor, getBalanceStatus } from '@/domain/balance';
-import { isSameRange } from '@/domain/dates';
+import { MAX_DATE } from '@/domain/dates';
 import { parseMoney } from '@/domain/money';
-import { listPaymentSuggestions, type PaymentSuggestion } from '@/domain/paymentEditing';
+import type { PaymentSuggestion } from '@/domain/paymentEditing';
 import { MAX_PAYMENT_MINOR } from '@/domain/payments';
 import type { Household } from '@/domain/records';
 import { findSupplier } from '@/domain/suppliers';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useToday } from '@/hooks/useToday';
 
 import type { PaymentForm } from './usePaymentForm';
+import { usePaymentSuggestions } from './usePaymentSuggestions';
 
 function BalanceAfterPayment({ balanceMinor }: { balanceMinor: number }) {
   const { t } = useTranslation();
@@ -48,22 +48,19 @@ interface PaymentAmountFieldProps {
 export function PaymentAmountField({ form, otherRecords }: PaymentAmountFieldProps) {
   const { t } = useTranslation();
   const { currency, currencySymbol, locale, formatDate, formatMoneyInput } = useFormatter();
-  const today = useToday();
   const { control } = form;
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'amountMinor' });
   const supplierId = useWatch({ control, name: 'supplierId' });
+  const { field: suggestionField } = useController({ control, name: 'suggestionDate' });
+  const suggestions = usePaymentSuggestions(form, otherRecords);
 
-  // Both read the whole history, which is too slow to repeat for each typed digit.
-  const { suggestions, balanceMinor } = useMemo(() => {
+  const balanceMinor = useMemo(() => {
     const supplier = findSupplier(otherRecords, supplierId);
-    return {
-      suggestions: supplier ? listPaymentSuggestions(otherRecords, supplier, today) : [],
-      balanceMinor: supplier ? computeBalanceMinor(otherRecords, supplier) : 0,
-    };
-  }, [otherRecords, supplierId, today]);
+    return supplier ? computeBalanceMinor(otherRecords, supplier) : 0;
+  }, [otherRecords, supplierId]);
 
   const parsed = parseMoney(value, currency, locale);
   const amountMinor = parsed.ok ? parsed.amountMinor : 0;
@@ -72,25 +69,17 @@ export function PaymentAmountField({ form, otherRecords }: PaymentAmountFieldPro
 
   /** A suggested period is true only of the suggested amount. */
   function handleAmountChange(text: string) {
-    const suggestedPeriod = suggestions.find(
-      (suggestion) => suggestion.amountMinor === amountMinor,
-    )?.period;
-    const period = form.getValues('period');
-    if (period && suggestedPeriod && isSameRange(period, suggestedPeriod)) {
+    if (suggestionField.value) {
+      suggestionField.onChange(null);
       form.setValue('period', null, { shouldDirty: true });
     }
     onChange(text);
   }
 
-  function applySuggestion(suggestion: PaymentSuggestion) {
-    onChange(formatMoneyInput(suggestion.amountMinor));
-    form.setValue('period', suggestion.period, { shouldDirty: true });
-  }
-
   function describeSuggestion({ throughDate }: PaymentSuggestion): string {
-    return throughDate
-      ? t('payments.upTo', { date: formatDate(throughDate) })
-      : t('payments.fullBalance');
+    return throughDate === MAX_DATE
+      ? t('payments.fullBalance')
+      : t('payments.upTo', { date: formatDate(throughDate) });
   }
 
   return (
@@ -108,6 +97,7 @@ export function PaymentAmountField({ form, otherRecords }: PaymentAmountFieldPro
           variant={variant}
           placeholder={formatMoneyInput(0)}
           value={value}
+          autoFocus={value === ''}
           onChangeText={handleAmountChange}
         />
       </View>
@@ -119,7 +109,7 @@ export function PaymentAmountField({ form, otherRecords }: PaymentAmountFieldPro
               role="radio"
               label={describeSuggestion(suggestion)}
               isSelected={suggestion.amountMinor === amountMinor}
-              onPress={() => applySuggestion(suggestion)}
+              onPress={() => suggestionField.onChange(suggestion.throughDate)}
             />
           ))}
         </ChipGroup>

@@ -5,6 +5,7 @@ import { SupplierSelectRow } from '@/components/suppliers/SupplierSelectRow';
 import { DateRangeRow } from '@/components/ui/DateRangeRow';
 import { DateRow } from '@/components/ui/DateRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import type { DateRange } from '@/domain/dates';
 import { getLastMethod } from '@/domain/paymentEditing';
 import { useHousehold } from '@/hooks/useHousehold';
 import { useToday } from '@/hooks/useToday';
@@ -27,10 +28,20 @@ export function PaymentDetailFields({ form, isNew }: PaymentDetailFieldsProps) {
 
   /** A new payment follows the supplier's last method until the user has chosen one. */
   function selectSupplier(supplierId: string) {
+    if (supplierId !== supplierField.value && form.getValues('suggestionDate')) {
+      // They were suggested for the previous supplier.
+      form.setValue('amountMinor', '');
+      periodField.onChange(null);
+    }
     supplierField.onChange(supplierId);
     if (isNew && !form.getFieldState('method').isDirty) {
       form.resetField('method', { defaultValue: getLastMethod(household, supplierId) });
     }
+  }
+
+  function selectPeriod(period: DateRange | null) {
+    form.setValue('suggestionDate', null, { shouldDirty: true });
+    periodField.onChange(period);
   }
 
   return (
@@ -50,8 +61,8 @@ export function PaymentDetailFields({ form, isNew }: PaymentDetailFieldsProps) {
         title={t('payments.period')}
         placeholder={t('common.optional')}
         value={periodField.value}
-        onChange={periodField.onChange}
-        onClear={() => periodField.onChange(null)}
+        onChange={selectPeriod}
+        onClear={() => selectPeriod(null)}
       />
     </RowGroup>
   );

@@ -1,11 +1,15 @@
 import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MissedDaysNotice } from '@/components/fill/MissedDaysNotice';
+import { DeletedElsewhereNotice } from '@/components/sync/DeletedElsewhereNotice';
 import { Button } from '@/components/ui/Button';
 import { FormNoteField } from '@/components/ui/FormNoteField';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
+import type { LocalDate } from '@/domain/dates';
 import { excludePayment, hasDuplicatePayment } from '@/domain/paymentEditing';
 import type { PaymentData } from '@/domain/records';
 import { getSupplierName } from '@/domain/suppliers';
@@ -27,9 +31,11 @@ export interface PaymentDraft {
   isNew: boolean;
   /** The saved payment, or the initial values of a new one. */
   payment: PaymentData;
+  /** Selects the suggestion with this `throughDate`. */
+  suggestionDate: LocalDate | null;
 }
 
-export function PaymentEditor({ id, isNew, payment: initialPayment }: PaymentDraft) {
+export function PaymentEditor({ id, isNew, ...draft }: PaymentDraft) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatter();
   const household = useHousehold();
@@ -37,7 +43,9 @@ export function PaymentEditor({ id, isNew, payment: initialPayment }: PaymentDra
   const savePayment = useSavePayment();
   const deletePayment = useDeletePayment();
   const reportWrite = useWriteFeedback();
-  const form = usePaymentForm(initialPayment);
+  const storedPayment = household.payments.find((payment) => payment.id === id);
+  const form = usePaymentForm(storedPayment ?? draft.payment, draft.suggestionDate);
+  const selectedSupplierId = useWatch({ control: form.control, name: 'supplierId' });
   const { isDirty } = form.formState;
   const { closeWithoutPrompt } = useDiscardGuard(isDirty);
   const isWritten = [savePayment, deletePayment].some(
@@ -56,10 +64,10 @@ export function PaymentEditor({ id, isNew, payment: initialPayment }: PaymentDra
     });
   }
 
-  async function submitPayment({ period, ...fields }: PaymentFormOutput) {
+  async function submitPayment({ period, suggestionDate, ...fields }: PaymentFormOutput) {
     const payment = {
-      ...initialPayment,
       ...fields,
+      createdAt: draft.payment.createdAt,
       periodFrom: period?.from ?? null,
       periodTo: period?.to ?? null,
     };
@@ -102,11 +110,13 @@ export function PaymentEditor({ id, isNew, payment: initialPayment }: PaymentDra
       }
     >
       <ScrollContent>
+        {!isNew && !storedPayment && !isWritten && <DeletedElsewhereNotice />}
         <PaymentAmountField form={form} otherRecords={otherRecords} />
+        {isNew && <MissedDaysNotice supplierId={selectedSupplierId} />}
         <PaymentMethodField form={form} />
         <PaymentDetailFields form={form} isNew={isNew} />
         <FormNoteField control={form.control} name="note" />
-        {!isNew && !isDirty && <ShareReceiptButton payment={initialPayment} />}
+        {storedPayment && !isNew && !isDirty && <ShareReceiptButton payment={storedPayment} />}
       </ScrollContent>
     </StackScreen>
   );

@@ -1,9 +1,11 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { GroupedList, type GroupedListProps } from '@/components/ui/GroupedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getMonth, type Month } from '@/domain/dates';
+import { findDuplicatePaymentIds } from '@/domain/paymentEditing';
 import { sumPayments } from '@/domain/payments';
 import type { Payment } from '@/domain/records';
 import { getSupplierName } from '@/domain/suppliers';
@@ -21,6 +23,10 @@ export function PaymentList({ payments, ...listProps }: PaymentListProps) {
   const { t } = useTranslation();
   const { formatMoney, formatMonth } = useFormatter();
   const household = useHousehold();
+  const duplicateIds = useMemo(
+    () => findDuplicatePaymentIds(household.payments),
+    [household.payments],
+  );
 
   function renderMonthHeader(month: Month) {
     const amount = formatMoney(sumPayments(payments.filter(({ date }) => date.startsWith(month))));
@@ -35,6 +41,7 @@ export function PaymentList({ payments, ...listProps }: PaymentListProps) {
       renderRow={(payment) => (
         <PaymentRow
           payment={payment}
+          isDuplicate={duplicateIds.has(payment.id)}
           supplierName={getSupplierName(household, payment.supplierId)}
         />
       )}

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { DateRange } from '@/domain/dates';
+import type { DateRange, LocalDate } from '@/domain/dates';
 import { getPaymentPeriod, MAX_PAYMENT_MINOR, PAYMENT_METHODS } from '@/domain/payments';
 import type { PaymentData } from '@/domain/records';
 import { MAX_NOTE_LENGTH } from '@/domain/text';
@@ -15,12 +15,18 @@ interface PaymentFields<Amount> extends Pick<
 > {
   amountMinor: Amount;
   period: DateRange | null;
+  /** The `throughDate` of the suggestion that amount and period follow. */
+  suggestionDate: LocalDate | null;
 }
 
 export type PaymentFormOutput = PaymentFields<number>;
 export type PaymentForm = UseFormReturn<PaymentFields<string>, unknown, PaymentFormOutput>;
 
-export function usePaymentForm(payment: PaymentData): PaymentForm {
+/** Unedited fields follow `payment`, so that a save keeps what a sync brought meanwhile. */
+export function usePaymentForm(
+  payment: PaymentData,
+  suggestionDate: LocalDate | null,
+): PaymentForm {
   const { formatMoneyInput } = useFormatter();
   const schemas = useFieldSchemas();
 
@@ -30,12 +36,15 @@ export function usePaymentForm(payment: PaymentData): PaymentForm {
     amountMinor: schemas.createMoneySchema({ maxMinor: MAX_PAYMENT_MINOR }),
     method: z.enum(PAYMENT_METHODS),
     period: z.object({ from: z.string(), to: z.string() }).nullable(),
+    suggestionDate: z.string().nullable(),
     note: schemas.createTextSchema(MAX_NOTE_LENGTH),
   });
 
   return useForm<PaymentFields<string>, unknown, PaymentFormOutput>({
     resolver: zodResolver(schema),
-    defaultValues: {
+    resetOptions: { keepDirtyValues: true },
+    values: {
+      suggestionDate,
       supplierId: payment.supplierId,
       date: payment.date,
       amountMinor: payment.amountMinor > 0 ? formatMoneyInput(payment.amountMinor) : '',

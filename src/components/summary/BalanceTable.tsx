@@ -21,12 +21,14 @@ export function BalanceTable({ summary }: { summary: PeriodSummary }) {
     useFormatter();
   const household = useHousehold();
 
+  const supplierBalances = summary.closingBalances.filter(isListedBalance);
+  // A total of several suppliers nets advances against dues, so it is neither due nor settled.
+  const formatTotal = supplierBalances.length > 1 ? formatMoney : formatBalance;
   const lines = [
-    { label: t('summary.openingBalance'), value: formatBalance(summary.openingBalanceMinor) },
+    { label: t('summary.openingBalance'), value: formatTotal(summary.openingBalanceMinor) },
     { label: t('summary.milk'), value: formatMoneyChange(summary.totalMinor) },
     { label: t('summary.paid'), value: formatMoneyChange(-summary.paidMinor) },
   ];
-  const supplierBalances = summary.closingBalances.filter(isListedBalance);
 
   function describeLaterPayment(payment: Payment): string {
     return t('summary.laterPayment', {
@@ -53,9 +55,7 @@ export function BalanceTable({ summary }: { summary: PeriodSummary }) {
           <Row
             title={t('summary.closingBalance')}
             titleVariant="title"
-            trailing={
-              <RowValue variant="title" value={formatBalance(summary.closingBalanceMinor)} />
-            }
+            trailing={<RowValue variant="title" value={formatTotal(summary.closingBalanceMinor)} />}
           />
           {supplierBalances.length > 1 && (
             <View style={styles.suppliers}>

@@ -4,54 +4,47 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { DatePicker } from '@/components/ui/DatePicker';
+import { Notice } from '@/components/ui/Notice';
 import { RowDisclosure } from '@/components/ui/RowDisclosure';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { planRepricing } from '@/domain/repricing';
+import { MIN_DATE } from '@/domain/dates';
+import { getRateMinor } from '@/domain/rates';
+import type { EntryData, RateChangeData, Supplier } from '@/domain/records';
+import { findNextRateChange, planRepricing } from '@/domain/repricing';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold } from '@/hooks/useHousehold';
-import { useSaveRateChange } from '@/hooks/useRateChanges';
 import { useToday } from '@/hooks/useToday';
-import { useWriteFeedback } from '@/hooks/useWriteFeedback';
 
 import { RepricingSwitch } from './RepricingSwitch';
 
 interface RateChangeSheetProps {
-  supplierId: string;
-  previousRateMinor: number;
+  supplier: Supplier;
   rateMinor: number;
-  onSaved: () => void;
+  onSubmit: (rateChange: RateChangeData, repricedEntries: EntryData[]) => void;
   onClose: () => void;
 }
 
-export function RateChangeSheet({
-  supplierId,
-  previousRateMinor,
-  rateMinor,
-  onSaved,
-  onClose,
-}: RateChangeSheetProps) {
+export function RateChangeSheet({ supplier, rateMinor, onSubmit, onClose }: RateChangeSheetProps) {
   const { t } = useTranslation();
-  const { formatMoney, formatWeekdayDate } = useFormatter();
+  const { formatDate, formatMoney, formatWeekdayDate } = useFormatter();
   const household = useHousehold();
   const today = useToday();
-  const saveRateChange = useSaveRateChange();
-  const reportWrite = useWriteFeedback();
   const [effectiveFrom, setEffectiveFrom] = useState(today);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [shouldReprice, setShouldReprice] = useState(false);
 
   const isFromToday = effectiveFrom === today;
-  const rateChange = { supplierId, effectiveFrom, ratePerLitreMinor: rateMinor };
+  const isFromStart = effectiveFrom === MIN_DATE;
+  const isFromDate = !isFromToday && !isFromStart;
+  const rateChange = { supplierId: supplier.id, effectiveFrom, ratePerLitreMinor: rateMinor };
+  const previousRateMinor = getRateMinor(supplier, household.rateChanges, effectiveFrom);
+  const nextChange = findNextRateChange(household, rateChange);
   const repricing = planRepricing(household, rateChange);
 
-  async function submitRateChange() {
-    const repricedEntries = shouldReprice ? repricing.entries : [];
-    const isSaved = await reportWrite(saveRateChange.mutateAsync({ rateChange, repricedEntries }));
+  function submitRateChange() {
     onClose();
-    if (isSaved) {
-      onSaved();
-    }
+    onSubmit(rateChange, shouldReprice ? repricing.entries : []);
   }
 
   return (
@@ -71,22 +64,33 @@ export function RateChangeSheet({
           role="radio"
           title={t('rates.fromDate')}
           trailing={
-            <RowDisclosure value={isFromToday ? undefined : formatWeekdayDate(effectiveFrom)} />
+            <RowDisclosure value={isFromDate ? formatWeekdayDate(effectiveFrom) : undefined} />
           }
-          isChecked={!isFromToday}
+          isChecked={isFromDate}
           onPress={() => setIsPickerOpen(true)}
         />
+        <ChoiceRow
+          role="radio"
+          title={t('rates.fromStart')}
+          subtitle={t('rates.fromStartHint')}
+          isChecked={isFromStart}
+          onPress={() => setEffectiveFrom(MIN_DATE)}
+        />
       </RowGroup>
+      {nextChange && (
+        <Notice
+          message={t('rates.nextChange', {
+            rate: formatMoney(nextChange.ratePerLitreMinor),
+            date: formatDate(nextChange.effectiveFrom),
+          })}
+        />
+      )}
       <RepricingSwitch repricing={repricing} isOn={shouldReprice} onChange={setShouldReprice} />
-      <Button
-        label={t('rates.change')}
-        disabled={saveRateChange.isPending}
-        onPress={submitRateChange}
-      />
+      <Button label={t('rates.change')} onPress={submitRateChange} />
       {isPickerOpen && (
         <DatePicker
           title={t('rates.fromDate')}
-          value={effectiveFrom}
+          value={isFromDate ? effectiveFrom : today}
           onChange={setEffectiveFrom}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Tile } from '@/components/ui/Tile';
+import { MIN_DATE } from '@/domain/dates';
 import type { RateChange, Supplier } from '@/domain/records';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold } from '@/hooks/useHousehold';
@@ -19,23 +20,28 @@ export function RateHistory({ supplier }: { supplier: Supplier }) {
   const [changeToRemove, setChangeToRemove] = useState<RateChange>();
   const changes = rateChanges.filter((change) => change.supplierId === supplier.id).reverse();
 
+  function describeStart({ effectiveFrom }: RateChange): string {
+    const date = formatFullDate(effectiveFrom);
+    return effectiveFrom === MIN_DATE ? t('rates.fromStart') : t('rates.from', { date });
+  }
+
   return (
     <>
       <SectionHeader title={t('rates.history')} />
       <RowGroup>
         {changes.map((change) => {
-          const date = formatFullDate(change.effectiveFrom);
+          const start = describeStart(change);
           return (
             <Row
               key={change.id}
               leading={<Tile icon="pricetag-outline" />}
               title={t('common.ratePerLitre', { rate: formatMoney(change.ratePerLitreMinor) })}
-              subtitle={t('rates.from', { date })}
+              subtitle={start}
               trailing={
                 <IconButton
                   icon="trash-outline"
                   color="textMuted"
-                  label={t('rates.removeLabel', { date })}
+                  label={t('rates.removeLabel', { start })}
                   onPress={() => setChangeToRemove(change)}
                 />
               }

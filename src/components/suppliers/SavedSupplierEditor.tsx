@@ -1,21 +1,21 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMissedDaysOffer } from '@/components/fill/useMissedDaysOffer';
 import { getRateMinor } from '@/domain/rates';
 import type { Supplier, SupplierData } from '@/domain/records';
 import {
-  changesExpectedDeliveries,
   restoreSupplier,
   updateSupplier,
   type SupplierDetails,
   type SupplierSchedule,
 } from '@/domain/supplierEditing';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold } from '@/hooks/useHousehold';
+import { useSaveRateChange } from '@/hooks/useRateChanges';
 import { useSaveSupplier } from '@/hooks/useSuppliers';
 import { useToday } from '@/hooks/useToday';
+import type { UndoToken } from '@/hooks/useUndo';
 import { useWriteFeedback } from '@/hooks/useWriteFeedback';
 
 import { ArchiveSection } from './ArchiveSection';
@@ -32,39 +32,34 @@ interface PendingRateEdit {
 
 export function SavedSupplierEditor({ supplier }: { supplier: Supplier }) {
   const { t } = useTranslation();
-  const { formatMoneyInput } = useFormatter();
   const today = useToday();
   const currentRateMinor = getRateMinor(supplier, useHousehold().rateChanges, today);
   const saveSupplier = useSaveSupplier();
+  const saveRateChange = useSaveRateChange();
   const reportWrite = useWriteFeedback();
   const { offerMissedDays, missedDaysSheet } = useMissedDaysOffer(supplier.id);
   const [rateEdit, setRateEdit] = useState<PendingRateEdit>();
   const detailsForm = useSupplierDetailsForm({ ...supplier, ratePerLitreMinor: currentRateMinor });
   const scheduleForm = useSupplierScheduleForm(supplier);
+  const isScheduleEdited = scheduleForm.formState.isDirty;
   const { confirmDiscard, closeWithoutPrompt } = useDiscardGuard(
-    detailsForm.formState.isDirty || scheduleForm.formState.isDirty,
+    detailsForm.formState.isDirty || isScheduleEdited,
   );
 
-  // Removing a rate change from the history below can change the current rate.
-  const currentRateText = formatMoneyInput(currentRateMinor);
-  const { resetField } = detailsForm;
-  useEffect(() => {
-    resetField('ratePerLitreMinor', { defaultValue: currentRateText });
-  }, [currentRateText, resetField]);
-
-  async function saveAndClose(updatedSupplier: SupplierData, message: string) {
-    if (
-      await reportWrite(
-        saveSupplier.mutateAsync({ id: supplier.id, supplier: updatedSupplier }),
-        message,
-      )
-    ) {
+  /** One Undo reverts the supplier and `otherWrites`. */
+  async function saveAndClose(
+    updatedSupplier: SupplierData,
+    message: string,
+    otherWrites: Promise<UndoToken>[] = [],
+  ) {
+    const supplierWrite = saveSupplier.mutateAsync({ id: supplier.id, supplier: updatedSupplier });
+    if (await reportWrite(Promise.all([supplierWrite, ...otherWrites]), message)) {
       closeWithoutPrompt();
     }
   }
 
   async function submitSupplier(details: SupplierDetails, schedule: SupplierSchedule) {
-    if (changesExpectedDeliveries(supplier, schedule) && !(await offerMissedDays())) {
+    if (isScheduleEdited && !(await offerMissedDays())) {
       return;
     }
     const updatedSupplier = updateSupplier(supplier, details, schedule, today);
@@ -99,10 +94,12 @@ export function SavedSupplierEditor({ supplier }: { supplier: Supplier }) {
       {missedDaysSheet}
       {rateEdit && (
         <RateChangeSheet
-          supplierId={supplier.id}
-          previousRateMinor={currentRateMinor}
+          supplier={supplier}
           rateMinor={rateEdit.rateMinor}
-          onSaved={() => saveAndClose(rateEdit.updatedSupplier, t('rates.changed'))}
+          onSubmit={(rateChange, repricedEntries) => {
+            const rateWrite = saveRateChange.mutateAsync({ rateChange, repricedEntries });
+            void saveAndClose(rateEdit.updatedSupplier, t('rates.changed'), [rateWrite]);
+          }}
           onClose={() => setRateEdit(undefined)}
         />
       )}

@@ -9,7 +9,7 @@ import { sessionTiles } from '@/constants/icons';
 import { spacing } from '@/constants/layout';
 import { computeAmountMinor, parseMoney } from '@/domain/money';
 import { ML_PER_LITRE, parseQuantity } from '@/domain/quantity';
-import type { Session } from '@/domain/records';
+import type { Session, SupplierSessions } from '@/domain/records';
 import { SUPPLIER_SESSIONS } from '@/domain/schedule';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -60,13 +60,24 @@ export function SupplierScheduleFields({ form, rateText }: SupplierScheduleField
     icon: value === 'both' ? undefined : sessionTiles[value].icon,
   }));
 
+  /** `defaultQtyMl` is the evening's only while there is no morning, so the two swap. */
+  function selectSessions(sessions: SupplierSessions) {
+    const change = [field.value, sessions];
+    if (change.includes('evening') && change.includes('both')) {
+      const { defaultQtyMl, defaultEveningQtyMl } = form.getValues();
+      form.setValue('defaultQtyMl', defaultEveningQtyMl, { shouldDirty: true });
+      form.setValue('defaultEveningQtyMl', defaultQtyMl, { shouldDirty: true });
+    }
+    field.onChange(sessions);
+  }
+
   return (
     <>
       <SegmentedControl
         label={t('suppliers.usualDelivery')}
         options={options}
         value={field.value}
-        onChange={field.onChange}
+        onChange={selectSessions}
       />
       <UsualQuantityField
         form={form}

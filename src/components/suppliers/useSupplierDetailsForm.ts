@@ -12,7 +12,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 
 export type SupplierDetailsForm = UseFormReturn<SupplierDetailsInput, unknown, SupplierDetails>;
 
-/** Starts from `draft` if there is one, and from `details` otherwise. */
+/** Starts from `draft` if there is one. Otherwise its unedited fields follow `details`. */
 export function useSupplierDetailsForm(
   details: SupplierDetails,
   draft?: SupplierDetailsInput,
@@ -40,13 +40,17 @@ export function useSupplierDetailsForm(
     return amountMinor === 0 ? '' : formatMoneyInput(amountMinor);
   }
 
+  const input = {
+    name: details.name,
+    ratePerLitreMinor: formatUnlessZero(details.ratePerLitreMinor),
+    initialBalanceMinor: formatUnlessZero(details.initialBalanceMinor),
+    isPaidAhead: details.initialBalanceMinor < 0,
+  };
+
   return useForm<SupplierDetailsInput, unknown, SupplierDetails>({
     resolver: zodResolver(schema),
-    defaultValues: draft ?? {
-      name: details.name,
-      ratePerLitreMinor: formatUnlessZero(details.ratePerLitreMinor),
-      initialBalanceMinor: formatUnlessZero(details.initialBalanceMinor),
-      isPaidAhead: details.initialBalanceMinor < 0,
-    },
+    defaultValues: draft ?? input,
+    values: draft ? undefined : input,
+    resetOptions: { keepDirtyValues: true },
   });
 }

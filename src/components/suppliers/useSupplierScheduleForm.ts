@@ -19,7 +19,7 @@ function clearHiddenQuantity(input: SupplierScheduleInput) {
   };
 }
 
-/** Starts from `draft` if there is one, and from `schedule` otherwise. */
+/** Starts from `draft` if there is one. Otherwise its unedited fields follow `schedule`. */
 export function useSupplierScheduleForm(
   schedule: SupplierSchedule,
   draft?: SupplierScheduleInput,
@@ -35,13 +35,17 @@ export function useSupplierScheduleForm(
     deliveryWeekdays: z.array(z.number()).min(1, t('suppliers.weekdaysRequired')),
   });
 
+  const input = {
+    sessions: schedule.sessions,
+    defaultQtyMl: formatNumber(schedule.defaultQtyMl),
+    defaultEveningQtyMl: formatNumber(schedule.defaultEveningQtyMl ?? SUGGESTED_EVENING_QTY_ML),
+    deliveryWeekdays: schedule.deliveryWeekdays,
+  };
+
   return useForm<SupplierScheduleInput, unknown, SupplierSchedule>({
     resolver: zodResolver(z.transform(clearHiddenQuantity).pipe(outputSchema)),
-    defaultValues: draft ?? {
-      sessions: schedule.sessions,
-      defaultQtyMl: formatNumber(schedule.defaultQtyMl),
-      defaultEveningQtyMl: formatNumber(schedule.defaultEveningQtyMl ?? SUGGESTED_EVENING_QTY_ML),
-      deliveryWeekdays: schedule.deliveryWeekdays,
-    },
+    defaultValues: draft ?? input,
+    values: draft ? undefined : input,
+    resetOptions: { keepDirtyValues: true },
   });
 }

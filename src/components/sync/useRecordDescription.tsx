@@ -27,7 +27,7 @@ interface RecordDescription {
 
 export function useRecordDescription(record: UnsyncedRecord): RecordDescription {
   const { t } = useTranslation();
-  const { formatDate, formatMoney, formatRelativeDate } = useFormatter();
+  const { formatMoney, formatRelativeDate } = useFormatter();
   const { describeQuantity } = useEntryLabels();
   const household = useHousehold();
 
@@ -56,7 +56,7 @@ export function useRecordDescription(record: UnsyncedRecord): RecordDescription 
     return {
       tile: <Tile icon="pricetag-outline" />,
       title: getSupplierName(household, change.supplierId),
-      subtitle: t('rates.from', { date: formatDate(change.effectiveFrom) }),
+      subtitle: t('rates.changed'),
       value: t('common.shortRate', { rate: formatMoney(change.ratePerLitreMinor) }),
       openEditor: () => openSupplierEditor(change.supplierId),
     };

@@ -15,15 +15,17 @@ import { useWriteFeedback } from '@/hooks/useWriteFeedback';
 interface DeliveryFormProps {
   supplierName: string;
   usualEntry: EntryData;
+  /** Undefined until the user changes the usual quantity. */
+  editedText: string | undefined;
+  onEdit: (text: string) => void;
 }
 
-export function DeliveryForm({ supplierName, usualEntry }: DeliveryFormProps) {
+export function DeliveryForm({ supplierName, usualEntry, editedText, onEdit }: DeliveryFormProps) {
   const { t } = useTranslation();
   const { formatLitres, formatMoney, formatNumber } = useFormatter();
   const { quantitySchema } = useFieldSchemas();
   const saveEntry = useSaveEntry();
   const reportWrite = useWriteFeedback();
-  const [editedText, setEditedText] = useState<string>();
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const quantityText = editedText ?? formatNumber(usualEntry.qtyMl);
@@ -46,7 +48,7 @@ export function DeliveryForm({ supplierName, usualEntry }: DeliveryFormProps) {
       <QuantityStepper
         labelPrefix={supplierName}
         value={quantityText}
-        onChange={setEditedText}
+        onChange={onEdit}
         fallbackQtyMl={usualEntry.qtyMl}
         caption={qtyMl ? formatMoney(applyQuantity(usualEntry, qtyMl).amountMinor) : '–'}
         error={isSubmitted ? error?.issues[0]?.message : undefined}

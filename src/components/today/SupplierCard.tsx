@@ -33,13 +33,21 @@ export function SupplierCard({ supplier, today }: SupplierCardProps) {
   const currentSession = useCurrentSession();
   const isShort = useIsShortLayout();
   const [selectedSession, setSelectedSession] = useState<Session>();
+  const [editedTexts, setEditedTexts] = useState<Partial<Record<Session, string>>>({});
+
+  /** Also pins the session, so that the time of day does not switch an edited form. */
+  function editQuantity(session: Session, text: string) {
+    setSelectedSession(session);
+    setEditedTexts({ ...editedTexts, [session]: text });
+  }
 
   const deliveries = listDeliveries(household, supplier, today);
   if (deliveries.length === 0) {
     return <UnscheduledSupplierCard supplier={supplier} today={today} />;
   }
 
-  const openDelivery = findOpenDelivery(deliveries, selectedSession ?? currentSession);
+  const openDelivery =
+    findOpenDelivery(deliveries, selectedSession) ?? findOpenDelivery(deliveries, currentSession);
   const closedDeliveries = deliveries.filter((delivery) => delivery !== openDelivery);
   const rate = formatMoney(getRateMinor(supplier, household.rateChanges, today));
 
@@ -66,6 +74,8 @@ export function SupplierCard({ supplier, today }: SupplierCardProps) {
               key={openDelivery.session}
               supplierName={supplier.name}
               usualEntry={openDelivery.usualEntry}
+              editedText={editedTexts[openDelivery.session]}
+              onEdit={(text) => editQuantity(openDelivery.session, text)}
             />
           )}
         </>

@@ -8,6 +8,9 @@ import { hideToast, useToastStore } from '@/stores/toastStore';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The toast can appear under a finger, so the second half of a double tap must not reach it. */
+const ACTION_DELAY_MS = 600;
+
 /** Shows the toast of `showToast`. */
 export function ToastBar() {
   const { colors } = useTheme();
@@ -16,7 +19,7 @@ export function ToastBar() {
   if (!toast) {
     return null;
   }
-  const { message, action } = toast;
+  const { message, action, shownAtMs } = toast;
   return (
     <Animated.View
       entering={FadeInDown.duration(durationsMs.normal)}
@@ -31,8 +34,10 @@ export function ToastBar() {
       {action && (
         <Touchable
           onPress={() => {
-            hideToast();
-            action.onPress();
+            if (Date.now() - shownAtMs >= ACTION_DELAY_MS) {
+              hideToast();
+              action.onPress();
+            }
           }}
           style={styles.action}
         >

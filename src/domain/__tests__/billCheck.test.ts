@@ -27,6 +27,7 @@ it('explains nothing when the bill matches', () => {
   expect(checkTenDayBill(48_000, { entries: eightDays })).toEqual({
     differenceMinor: 0,
     exactExplanations: [],
+    combinedExplanations: [],
     otherExplanations: [],
   });
 });
@@ -80,15 +81,28 @@ it('finds an included earlier balance', () => {
   expect(exactExplanations).toEqual([{ cause: 'earlierBalance', changeMinor: 20_000 }]);
 });
 
-it("finds an included earlier balance less the period's payments", () => {
+describe('with a payment of 150.00 in the period', () => {
   const records = {
     entries: tenDays,
     payments: [buildPayment({ date: '2026-12-05', amountMinor: 15_000 })],
   };
 
-  const { exactExplanations } = checkTenDayBill(65_000, records, { initialBalanceMinor: 20_000 });
+  it('finds the deducted payment', () => {
+    expect(checkTenDayBill(45_000, records).exactExplanations).toEqual([
+      { cause: 'paymentsDeducted', changeMinor: -15_000 },
+    ]);
+  });
 
-  expect(exactExplanations).toEqual([{ cause: 'earlierBalance', changeMinor: 5000 }]);
+  it('finds two causes that explain the bill together', () => {
+    const { combinedExplanations } = checkTenDayBill(65_000, records, {
+      initialBalanceMinor: 20_000,
+    });
+
+    expect(combinedExplanations).toEqual([
+      { cause: 'earlierBalance', changeMinor: 20_000 },
+      { cause: 'paymentsDeducted', changeMinor: -15_000 },
+    ]);
+  });
 });
 
 it('finds rounding once instead of daily', () => {
@@ -115,6 +129,7 @@ it('claims no cause that would move the total away from the bill', () => {
   expect(checkTenDayBill(40_000, { entries: eightDays })).toEqual({
     differenceMinor: -8000,
     exactExplanations: [],
+    combinedExplanations: [],
     otherExplanations: [],
   });
 });

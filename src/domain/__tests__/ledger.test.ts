@@ -19,15 +19,16 @@ it('lists each line with its running balance, newest first', () => {
     buildSupplier({ initialBalanceMinor: 124_000 }),
   );
 
-  expect(
-    ledger.map(({ line, balanceMinor }) => [line.type, line.changeMinor, balanceMinor]),
-  ).toEqual([
-    ['milk', 291_200, 12_000],
-    ['payment', -500_000, -279_200],
-    ['milk', 220_800, 220_800],
-    ['payment', -288_600, 0],
-    ['milk', 288_600, 288_600],
-    ['payment', -124_000, 0],
+  expect(ledger.map((line) => [line.type, line.changeMinor, line.balanceMinor])).toEqual([
+    ['milk', 262_400, 12_000],
+    ['payment', -500_000, -250_400],
+    ['milk', 28_800, 249_600],
+    ['milk', 201_600, 220_800],
+    ['payment', -288_600, 19_200],
+    ['milk', 19_200, 307_800],
+    ['milk', 243_600, 288_600],
+    ['payment', -124_000, 45_000],
+    ['milk', 45_000, 169_000],
     ['initialBalance', 124_000, 124_000],
   ]);
 });
@@ -38,7 +39,7 @@ it("counts a payment after the same day's milk", () => {
     payments: [buildPayment({ amountMinor: 6000 })],
   });
 
-  expect(buildLedger(household, buildSupplier()).map((item) => item.balanceMinor)).toEqual([
+  expect(buildLedger(household, buildSupplier()).map((line) => line.balanceMinor)).toEqual([
     0, 6000,
   ]);
 });

@@ -6,6 +6,7 @@ import {
   TODAY,
 } from '@test/factories';
 
+import { MAX_DATE } from '../dates';
 import { listPaymentSuggestions } from '../paymentEditing';
 
 /** Sixty rupees a day from 30 December to 22 January, less `paidMinor` paid today. */
@@ -19,7 +20,11 @@ function listSuggestions(paidMinor: number) {
 
 it('offers the full balance and the dues up to last week and last month', () => {
   expect(listSuggestions(0)).toEqual([
-    { throughDate: null, amountMinor: 144_000, period: { from: '2026-12-30', to: '2027-01-22' } },
+    {
+      throughDate: MAX_DATE,
+      amountMinor: 144_000,
+      period: { from: '2026-12-30', to: '2027-01-22' },
+    },
     {
       throughDate: '2027-01-17',
       amountMinor: 114_000,
@@ -49,7 +54,7 @@ it.each([
 
 it('omits a period that is paid', () => {
   expect(listSuggestions(12_000).map(({ throughDate }) => throughDate)).toEqual([
-    null,
+    MAX_DATE,
     '2027-01-17',
   ]);
 });
@@ -62,6 +67,6 @@ it('offers an initial balance once, without a period', () => {
   const supplier = buildSupplier({ initialBalanceMinor: 124_000 });
 
   expect(listPaymentSuggestions(buildHousehold(), supplier, TODAY)).toEqual([
-    { throughDate: null, amountMinor: 124_000, period: null },
+    { throughDate: MAX_DATE, amountMinor: 124_000, period: null },
   ]);
 });

@@ -12,6 +12,7 @@ export const common = {
   retry: 'Try again',
   save: 'Save',
   undo: 'Undo',
+  undone: 'Undone',
   note: 'Note',
   optional: 'Optional',
   date: 'Date',
@@ -55,6 +56,7 @@ export const common = {
   },
   noSupplier: {
     title: 'No supplier yet',
+    archivedTitle: 'No active supplier',
     message: 'Add who brings your milk, then log each day with one tap.',
   },
   discard: {

@@ -4,7 +4,7 @@ export const fill = {
   open: 'Fill in',
   title: 'Fill in missed days',
   keepsSaved: 'Entries you already saved stay as they are.',
-  beforeChange: 'After this change, these days are no longer listed as missed.',
+  beforeChange: 'Do this first, while the earlier schedule still applies.',
   deliveryCount: '{{count}} deliveries',
   addUsual: 'Add usual milk · {{amount}}',
   markNoDelivery: 'Mark as no delivery',

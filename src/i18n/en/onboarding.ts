@@ -6,7 +6,7 @@ export const onboarding = {
   },
   schedule: {
     title: 'What do you usually take?',
-    message: 'We’ll fill this in for you each day.',
+    message: 'It will be ready to save each day.',
   },
   reminder: {
     title: 'Want a daily reminder?',

@@ -16,6 +16,7 @@ export const payments = {
   paid: '{{amount}} paid',
   count_one: '{{count, number}} payment',
   count_other: '{{count, number}} payments',
+  repeated: 'Same amount twice this day',
   fullBalance: 'Full balance',
   upTo: 'Up to {{date}}',
   methods: {

@@ -8,6 +8,7 @@ export const statement = {
   partlyLogged: '{{quantity}} (partly logged)',
   rates: 'Rates',
   rateLine: '{{quantity}} at {{rate}}: {{amount}}',
+  roundedDaily: '{{line}} (rounded daily)',
   balance: 'Balance',
   laterPayments: 'Paid after this period',
 };

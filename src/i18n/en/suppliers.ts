@@ -20,7 +20,7 @@ export const suppliers = {
   },
   archive: {
     title: 'Archive supplier',
-    subtitle: 'Leaves Today and stays in your history',
+    subtitle: 'Hidden from Today, kept in your history',
   },
   restore: {
     title: 'Restore supplier',

@@ -13,6 +13,7 @@ export const sync = {
   tryNow: 'Try now',
   edit: 'Edit',
   deleted: 'Deleted',
+  deletedElsewhere: 'This was deleted on another phone. Saving brings it back.',
   unknownRecord: 'An earlier record',
   discard: 'Discard',
   discardTitle: 'Discard this change?',

@@ -12,6 +12,7 @@ export const common = {
   retry: 'फिर कोशिश करें',
   save: 'सेव करें',
   undo: 'वापस लें',
+  undone: 'वापस ले लिया',
   note: 'नोट',
   optional: 'ज़रूरी नहीं',
   date: 'तारीख़',
@@ -23,10 +24,10 @@ export const common = {
   noDelivery: 'दूध नहीं आया',
   notSynced: 'सिंक नहीं हुआ',
   clearSearch: 'खोज मिटाएँ',
-  ml: 'मिली',
-  litres: '{{quantity}} ली',
+  ml: 'मि.ली.',
+  litres: '{{quantity}} ली.',
   ratePerLitre: '{{rate}} प्रति लीटर',
-  shortRate: '{{rate}}/ली',
+  shortRate: '{{rate}}/ली.',
   sessions: { morning: 'सुबह', evening: 'शाम', both: 'दोनों' },
   balanceStatus: { due: 'बाकी', advance: 'एडवांस', settled: 'हिसाब बराबर' },
   balance: { due: '{{amount}} बाकी', advance: '{{amount}} एडवांस', settled: 'हिसाब बराबर' },
@@ -37,7 +38,7 @@ export const common = {
     notLogged: 'दर्ज नहीं',
     empty: 'कोई एंट्री नहीं',
   },
-  stepper: { quantity: 'मात्रा, मिली में', decrease: '{{step}} कम', increase: '{{step}} ज़्यादा' },
+  stepper: { quantity: 'मात्रा, मि.ली. में', decrease: '{{step}} कम', increase: '{{step}} ज़्यादा' },
   month: {
     previous: 'पिछला महीना',
     next: 'अगला महीना',
@@ -55,6 +56,7 @@ export const common = {
   },
   noSupplier: {
     title: 'अभी कोई दूधवाला नहीं',
+    archivedTitle: 'अभी किसी से दूध नहीं आ रहा',
     message: 'जिनसे दूध लेते हैं उन्हें जोड़ें, फिर रोज़ एक टैप में दूध दर्ज करें।',
   },
   discard: {

@@ -4,7 +4,7 @@ export const fill = {
   open: 'भरें',
   title: 'छूटे हुए दिन भरें',
   keepsSaved: 'पहले से सेव की हुई एंट्री वैसी ही रहेंगी।',
-  beforeChange: 'इस बदलाव के बाद ये दिन छूटे हुए दिनों में नहीं दिखेंगे।',
+  beforeChange: 'बदलाव से पहले इन्हें पुराने हिसाब से भर लें।',
   deliveryCount: '{{count}} बार',
   addUsual: 'रोज़ जितना दूध जोड़ें · {{amount}}',
   markNoDelivery: 'दर्ज करें कि दूध नहीं आया',

@@ -6,7 +6,7 @@ export const onboarding = {
   },
   schedule: {
     title: 'रोज़ कितना लेते हैं?',
-    message: 'हम इसे रोज़ आपके लिए भरकर रखेंगे।',
+    message: 'यह रोज़ सेव करने के लिए तैयार मिलेगा।',
   },
   reminder: {
     title: 'रोज़ याद दिलाएँ?',

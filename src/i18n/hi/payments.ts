@@ -16,6 +16,7 @@ export const payments = {
   paid: '{{amount}} दिए',
   count_one: '{{count, number}} भुगतान',
   count_other: '{{count, number}} भुगतान',
+  repeated: 'इस दिन यही रकम दो बार',
   fullBalance: 'पूरा बाकी',
   upTo: '{{date}} तक',
   methods: {

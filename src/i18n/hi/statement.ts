@@ -8,6 +8,7 @@ export const statement = {
   partlyLogged: '{{quantity}} (अधूरा दर्ज)',
   rates: 'भाव',
   rateLine: '{{rate}} के भाव से {{quantity}}: {{amount}}',
+  roundedDaily: '{{line}} (रोज़ राउंड करके)',
   balance: 'हिसाब',
   laterPayments: 'इस अवधि के बाद दिए',
 };

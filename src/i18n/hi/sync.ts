@@ -12,6 +12,7 @@ export const sync = {
   tryNow: 'अभी कोशिश करें',
   edit: 'बदलें',
   deleted: 'मिटाया गया',
+  deletedElsewhere: 'इसे दूसरे फ़ोन पर मिटा दिया गया है। सेव करने पर यह लौट आएगा।',
   unknownRecord: 'एक पुराना रिकॉर्ड',
   discard: 'छोड़ दें',
   discardTitle: 'यह बदलाव छोड़ दें?',

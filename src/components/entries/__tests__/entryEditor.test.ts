@@ -5,6 +5,7 @@ import {
   fillField,
   pickDate,
   pressButton,
+  pressUndo,
   pressControl,
   selectOption,
 } from '@test/actions';
@@ -145,7 +146,7 @@ it('restores a deleted entry on Undo', async () => {
   const { api } = await renderApp({ route, entries: [buildEntry({ date, note: 'Guests' })] });
   await pressButton('Delete entry');
 
-  await pressButton('Undo');
+  await pressUndo();
 
   expect(api.getChanges('entry')).toMatchObject([{ data: { note: 'Guests' } }]);
 });

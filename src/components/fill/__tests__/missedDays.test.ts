@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '@test/actions';
+import { pressButton, pressUndo, pressControl } from '@test/actions';
 import { buildSupplier } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 
@@ -53,7 +53,7 @@ it('reverts the whole fill with one Undo', async () => {
   await pressButton('Fill in');
   await pressButton(/Add usual milk/);
 
-  await pressButton('Undo');
+  await pressUndo();
 
   expect(screen.getByText('7 days are not fully logged')).toBeOnTheScreen();
 });

@@ -11,8 +11,8 @@ beforeEach(async () => {
 
 it.each([
   ['Balance from your notebook', /\+ ₹1,240\.00₹1,240\.00 due/],
-  ['Milk in December', /45\.5 L\+ ₹2,912\.00₹120\.00 due/],
-  ['3 Dec', /− ₹5,000\.00₹2,792\.00 advance/],
+  [/^4–31 Dec/, /41 L\+ ₹2,624\.00₹120\.00 due/],
+  ['3 Dec', /− ₹5,000\.00₹2,504\.00 advance/],
 ])('shows the change and running balance of "%s"', (name, expected) => {
   expect(screen.getByRole('button', { name })).toHaveTextContent(expected);
 });
@@ -24,7 +24,7 @@ it("opens a payment's editor", async () => {
 });
 
 it("opens a month's entries", async () => {
-  await pressButton('Milk in November');
+  await pressButton(/^3–30 Nov/);
 
   expect(screen.getByText('34.5 L · ₹2,208.00')).toBeOnTheScreen();
 });

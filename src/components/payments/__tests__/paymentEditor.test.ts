@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, pickDate, pickDateRange, pressButton, selectOption } from '@test/actions';
+import {
+  fillField,
+  pickDate,
+  pickDateRange,
+  pressButton,
+  pressUndo,
+  selectOption,
+} from '@test/actions';
 import {
   buildDailyEntries,
   buildPayment,
@@ -52,6 +59,38 @@ it('drops a suggested period when another amount is typed', async () => {
   await pressButton('Save payment');
 
   expect(api.getChanges('payment')).toMatchObject([{ data: { periodFrom: null, periodTo: null } }]);
+});
+
+it("follows the chosen supplier's full balance", async () => {
+  await renderApp({
+    suppliers: [buildSupplier(), buildSecondSupplier({ initialBalanceMinor: 6000 })],
+    entries,
+  });
+  await pressButton('Settle up');
+
+  await pressButton('Supplier');
+  await selectOption('Corner Milk Shop');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('60.00');
+});
+
+it('adds missed days that are filled in to the full balance', async () => {
+  await renderApp({ suppliers: [buildSupplier({ scheduleStartDate: '2027-01-07' })], entries });
+  await pressButton('Settle up');
+
+  await pressButton('Fill in');
+  await pressButton(/Add usual milk/);
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1,020.00');
+});
+
+it("keeps a saved payment's period when its amount is corrected", async () => {
+  const payment = buildPayment({ amountMinor: 90_000, periodFrom: '2027-01-09', periodTo: TODAY });
+  await renderApp({ route: `/payment?id=${payment.id}`, entries, payments: [payment] });
+
+  await fillField('Amount', '950');
+
+  expect(screen.getByText('9–23 Jan')).toBeOnTheScreen();
 });
 
 it('leaves the edited payment out of the full balance', async () => {
@@ -170,7 +209,7 @@ describe('a saved payment', () => {
     const { api } = await renderApp(options);
     await pressButton('Delete payment');
 
-    await pressButton('Undo');
+    await pressUndo();
 
     expect(api.getChanges('payment')).toMatchObject([
       { id: payment.id, data: { note: 'Private' } },

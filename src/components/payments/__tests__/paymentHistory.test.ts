@@ -71,8 +71,8 @@ describe('the list', () => {
 
     expect(listPaymentSubtitles()).toEqual([
       '10 Jan · Cash',
-      '31 Dec 2026 · Cash',
-      '3 Dec 2026 · UPI/wallet',
+      '31 Dec · Cash',
+      '3 Dec · UPI/wallet',
     ]);
   });
 
@@ -97,6 +97,15 @@ describe('the list', () => {
     );
   });
 
+  it('marks payments of the same supplier, date and amount', async () => {
+    await renderApp({
+      route,
+      payments: [buildPayment(), buildPayment(), buildPayment({ amountMinor: 100 })],
+    });
+
+    expect(screen.getAllByText('Same amount twice this day')).toHaveLength(2);
+  });
+
   it('mounts only about a screen of rows for ten years of payments', async () => {
     const payments = listDates({ from: '2017-01-24', to: TODAY }).map((date) =>
       buildPayment({ date }),
@@ -115,8 +124,8 @@ describe('filtering', () => {
   });
 
   it.each([
-    ['Corner Milk Shop', '31 Dec 2026 · Cash'],
-    ['UPI/wallet', '3 Dec 2026 · UPI/wallet'],
+    ['Corner Milk Shop', '31 Dec · Cash'],
+    ['UPI/wallet', '3 Dec · UPI/wallet'],
   ])('by %s leaves its payment', async (option, expected) => {
     await selectOption(option);
     await pressButton('Show payments');
@@ -149,9 +158,9 @@ describe('searching', () => {
   });
 
   it.each([
-    ['asha', '3 Dec 2026 · UPI/wallet'],
-    ['₹2,700', '3 Dec 2026 · UPI/wallet'],
-    ['697', '31 Dec 2026 · Cash'],
+    ['asha', '3 Dec · UPI/wallet'],
+    ['₹2,700', '3 Dec · UPI/wallet'],
+    ['697', '31 Dec · Cash'],
   ])('for "%s" finds its payment', async (query, expected) => {
     await fillField('Search by note or amount', query);
 

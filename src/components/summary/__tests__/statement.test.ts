@@ -22,7 +22,7 @@ it('shares the month with equal days joined and without notes', async () => {
 
   expect(services.shareText).toHaveBeenCalledWith(`Milk statement
 Green Valley Dairy
-1 Jan 2027 – 31 Jan 2027
+1 Jan 2027 – 23 Jan 2027
 
 Daily milk
 1–5 Jan: 1 L a day
@@ -56,7 +56,7 @@ it("shares only the chosen supplier's rates", async () => {
   await pressButton('Corner Milk Shop');
 
   expect(services.shareText).toHaveBeenCalledWith(
-    expect.stringContaining('\n\nRates\n9.75 L at ₹71.50: ₹697.19\n\n'),
+    expect.stringContaining('\n\nRates\n9.75 L at ₹71.50: ₹697.19 (rounded daily)\n\n'),
   );
 });
 

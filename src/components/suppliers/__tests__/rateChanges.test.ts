@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pickDate, pressButton, pressControl, selectOption } from '@test/actions';
+import {
+  fillField,
+  pickDate,
+  pressButton,
+  pressUndo,
+  pressControl,
+  selectOption,
+} from '@test/actions';
 import { buildDailyEntries, buildRateChange, SUPPLIER_ID, TODAY } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 
@@ -61,8 +68,30 @@ describe('changing the rate from 60.00 to 64.00', () => {
     await selectStartDate('2027-01-20');
 
     expect(screen.getByRole('switch', { name: 'Update 3 saved entries' })).toHaveTextContent(
-      /Adds ₹12\.00 to your balance/,
+      /Adds ₹12\.00 to what you owe/,
     );
+  });
+
+  it('corrects every entry "From the start"', async () => {
+    const { api } = await startRateChange();
+
+    await selectOption('From the start');
+    await pressControl('switch', 'Update 5 saved entries');
+    await pressButton('Change rate');
+
+    expect(api.getChanges('entry')).toHaveLength(5);
+  });
+
+  it('reverts the rate and the recomputed entries with one Undo', async () => {
+    await startRateChange();
+    await selectStartDate('2027-01-20');
+    await pressControl('switch', 'Update 3 saved entries');
+    await pressButton('Change rate');
+
+    await pressUndo();
+
+    expect(screen.getByText('₹60.00 per litre')).toBeOnTheScreen();
+    expect(screen.getByText('5 L · ₹300.00')).toBeOnTheScreen();
   });
 
   it('recomputes saved entries on request', async () => {
@@ -76,6 +105,17 @@ describe('changing the rate from 60.00 to 64.00', () => {
   });
 });
 
+it('says that a later change ends a backdated rate', async () => {
+  await renderApp({ route, rateChanges: [buildRateChange({ effectiveFrom: '2027-01-09' })] });
+  await fillField('Rate per litre', '66');
+  await pressButton('Save supplier');
+
+  await selectOption('From a date');
+  await pickDate('2027-01-01');
+
+  expect(screen.getByText('₹64.00 still applies from 9 Jan.')).toBeOnTheScreen();
+});
+
 describe('removing a rate change', () => {
   async function startRemoval() {
     const app = await renderApp({
@@ -83,7 +123,7 @@ describe('removing a rate change', () => {
       rateChanges: [buildRateChange({ effectiveFrom: '2027-01-21' })],
       entries: buildDailyEntries('2027-01-21', '2027-01-22', { rateMinor: 6400 }),
     });
-    await pressButton('Remove the rate change of 21 Jan 2027');
+    await pressButton('Remove rate: From 21 Jan 2027');
     return app;
   }
 
@@ -98,7 +138,7 @@ describe('removing a rate change', () => {
   it('recomputes saved entries on request', async () => {
     const { api } = await startRemoval();
 
-    await pressControl('switch', 'Takes ₹8.00 off your balance');
+    await pressControl('switch', 'Takes ₹8.00 off what you owe');
     await pressButton('Remove rate change');
 
     expect(api.getChanges('entry').map(({ data }) => data?.rateMinor)).toEqual([6000, 6000]);

@@ -49,6 +49,7 @@ it('keeps the schedule start when only the quantity changes', async () => {
 
   await pressButton(/250 ml more/);
   await pressButton('Save supplier');
+  await pressButton('Continue without filling in');
 
   expect(api.getChanges('supplier')).toMatchObject([
     { data: { defaultQtyMl: 1250, scheduleStartDate: '2027-01-21' } },
@@ -67,12 +68,23 @@ it('restarts the schedule today when the sessions change', async () => {
   ]);
 });
 
+it('keeps the evening quantity when a morning is added', async () => {
+  await renderApp({
+    route,
+    suppliers: [buildSupplier({ sessions: 'evening', defaultQtyMl: 2000 })],
+  });
+
+  await selectOption('Both');
+
+  expect(screen.getByLabelText('Evening: Quantity in ml')).toHaveDisplayValue('2,000');
+});
+
 it('removes an archived supplier from Today', async () => {
   await renderApp({ route });
 
   await pressButton('Archive supplier');
 
-  expect(screen.getByText('No supplier yet')).toBeOnTheScreen();
+  expect(screen.getByText('No active supplier')).toBeOnTheScreen();
 });
 
 it('fills missed days before archiving', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { failNextStorageWrite, fillField, pressButton } from '@test/actions';
+import { failNextStorageWrite, fillField, pressButton, pressUndo } from '@test/actions';
 import {
   buildEntry,
   buildRateChange,
@@ -40,10 +40,10 @@ it('updates the amount with each step of 250 ml', async () => {
   expect(screen.getByText('₹90.00')).toBeOnTheScreen();
 });
 
-it('renders only the tapped stepper on a step', async () => {
+it('renders only the tapped card on a step', async () => {
   await renderApp({ suppliers: [buildSupplier(), buildSecondSupplier({ deliveryWeekdays: [6] })] });
   const getOtherProps = () =>
-    ['Balance due', 'Green Valley Dairy', '₹54.00', 'This week'].map(
+    ['Balance due', 'Corner Milk Shop', '₹54.00', 'This week'].map(
       (text) => screen.getByText(text).props,
     );
   const propsBefore = getOtherProps();
@@ -85,7 +85,7 @@ it('reopens the form on Undo', async () => {
   await renderApp();
   await pressButton('Save');
 
-  await pressButton('Undo');
+  await pressUndo();
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
 });
@@ -124,6 +124,25 @@ it('opens the other session from its row', async () => {
   await pressButton('Usually 500 ml');
 
   expect(screen.getByLabelText(/Quantity in ml/)).toHaveDisplayValue('500');
+});
+
+it('keeps an edited quantity while the other session is open', async () => {
+  await renderApp({ suppliers: [twiceDailySupplier] });
+  await fillField(/Quantity in ml/, '1750');
+
+  await pressButton('Usually 500 ml');
+  await pressButton('Usually 1 L');
+
+  expect(screen.getByLabelText(/Quantity in ml/)).toHaveDisplayValue('1750');
+});
+
+it('ignores a double tap that lands on Undo', async () => {
+  await renderApp();
+
+  await pressButton('Save');
+  await pressButton('Undo');
+
+  expect(screen.getByText('Morning · 1 L')).toBeOnTheScreen();
 });
 
 it('adds an entry for a supplier that is not due today', async () => {
