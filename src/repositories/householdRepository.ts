@@ -5,9 +5,10 @@ import {
   type EntryData,
   type PaymentData,
   type RateChangeData,
-  type Settings,
+  type ReminderSettings,
   type SupplierData,
 } from '@/domain/records';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
 
 import type { Database } from './database';
 import { isSameVersion } from './recordData';
@@ -39,6 +40,12 @@ export interface SaveEntryInput {
   movedFromId?: string;
 }
 
+/** An omitted field keeps its stored value. */
+export interface SettingsChanges {
+  currency?: string;
+  reminder?: Partial<ReminderSettings>;
+}
+
 interface Repricing {
   repricedEntries: readonly EntryData[];
 }
@@ -54,6 +61,14 @@ function planEdit(records: RecordStorage, key: RecordKey, data: Data): Write[] {
   }
   const updatedAt = getEditTimestamp(previous, records.getServerTimeMs());
   return [{ previous, next: createPendingRecord(previous, { ...key, updatedAt, data }) }];
+}
+
+/** Merges into the stored settings, since the caller's copy lacks any write that is still queued. */
+function planSettingsEdit(records: RecordStorage, changes: SettingsChanges): Write[] {
+  const key: RecordKey<'settings'> = { type: 'settings', id: SETTINGS_ID };
+  const stored = records.findRecord(key)?.data ?? DEFAULT_SETTINGS;
+  const reminder = { ...stored.reminder, ...changes.reminder };
+  return planEdit(records, key, { ...stored, ...changes, reminder });
 }
 
 function planSuccessor(previous: LocalRecord, key: RecordKey, data: Data): Write {
@@ -175,7 +190,7 @@ export function createHouseholdRepository(database: Database, syncHistory: SyncH
       editRateChange(getRateChangeId(rateChange), rateChange, repricedEntries),
     deleteRateChange: ({ id, repricedEntries }: Repricing & { id: string }) =>
       editRateChange(id, null, repricedEntries),
-    saveSettings: (settings: Settings) =>
-      editRecord({ type: 'settings', id: SETTINGS_ID }, settings),
+    saveSettings: (changes: SettingsChanges) =>
+      commitWrites((records) => planSettingsEdit(records, changes)),
   };
 }

@@ -1,4 +1,10 @@
-import { buildEntry, buildHousehold, buildPayment, buildRateChange } from '@test/factories';
+import {
+  buildEntry,
+  buildHousehold,
+  buildPayment,
+  buildRateChange,
+  buildSettings,
+} from '@test/factories';
 import { installFakeApi, type FakeApi } from '@test/fakeApi';
 import { createSignedInDevice } from '@test/sync/support/fakeApiDevice';
 import { DISK_FULL_ERROR, ignoreDiskFull } from '@test/sync/support/fakeDisk';
@@ -128,6 +134,21 @@ describe('fillEntries', () => {
     await device.sync();
 
     expect(api.getChanges('entry')).toMatchObject([{ data: { qtyMl: 500 } }]);
+  });
+});
+
+describe('saveSettings', () => {
+  it('keeps every one of several concurrent changes to different fields', async () => {
+    await Promise.all([
+      device.repository.saveSettings({ currency: 'PKR' }),
+      device.repository.saveSettings({ reminder: { morningTime: '06:15' } }),
+      device.repository.saveSettings({ reminder: { eveningTime: '21:45' } }),
+    ]);
+
+    expect(device.household.settings).toEqual({
+      currency: 'PKR',
+      reminder: { ...buildSettings().reminder, morningTime: '06:15', eveningTime: '21:45' },
+    });
   });
 });
 
