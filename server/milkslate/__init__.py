@@ -29,7 +29,8 @@ def create_app(config: Config, mailer: Mailer) -> Flask:
     init_database(app, config)
     register_error_handlers(app)
     app.after_request(add_security_headers)
-    CORS(app, origins=list(config.cors_origins), expose_headers=["Retry-After"], max_age=3600)
+    if config.cors_origins:
+        CORS(app, origins=list(config.cors_origins), expose_headers=["Retry-After"], max_age=3600)
 
     for module in (status, auth_routes, account_routes, sync_routes, commands):
         app.register_blueprint(module.blueprint)

@@ -13,7 +13,7 @@ blueprint = Blueprint("accounts", __name__)
 @blueprint.delete("/account")
 def delete_account() -> ResponseReturnValue:
     try:
-        user_id = authenticate_request().user_id
+        user_id = authenticate_request(db.session.connection()).user_id
     except AccountDeletedError:
         # A client repeats the request when the first response is lost.
         return "", 204

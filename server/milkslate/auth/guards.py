@@ -1,6 +1,7 @@
 """Checks on the current request that run before a route's own work."""
 
 from flask import request
+from sqlalchemy import Connection
 
 from milkslate.auth.tokens import TokenClaims, verify_token
 from milkslate.config import RateLimitName
@@ -10,11 +11,11 @@ from milkslate.errors import AuthenticationError, ErrorCode
 from milkslate.rate_limits import RateLimiter
 
 
-def authenticate_request() -> TokenClaims:
+def authenticate_request(connection: Connection) -> TokenClaims:
     authorization = request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         raise AuthenticationError(ErrorCode.UNAUTHORIZED, "The request has no bearer token.")
-    return verify_token(db.session.connection(), get_config(), authorization.token)
+    return verify_token(connection, get_config(), authorization.token)
 
 
 def enforce_ip_rate_limit() -> None:

@@ -46,7 +46,7 @@ def sign_up() -> ResponseReturnValue:
 
 @blueprint.delete("/session")
 def sign_out() -> ResponseReturnValue:
-    claims = authenticate_request()
+    claims = authenticate_request(db.session.connection())
     revoke_token(db.session(), claims)
     db.session.commit()
     return "", 204

@@ -1,6 +1,7 @@
+"""These routes load no ORM objects, so they use a connection without the cost of a Session."""
+
 from datetime import UTC, datetime
 from functools import partial
-from uuid import UUID
 
 from flask import Blueprint, jsonify, request
 from flask.typing import ResponseReturnValue
@@ -10,7 +11,7 @@ from milkslate.database import db
 from milkslate.dependencies import get_config
 from milkslate.responses import compress_response
 from milkslate.settings.models import SETTINGS_ID
-from milkslate.sync.changes import Change, parse_deletion, parse_write, serialize_change
+from milkslate.sync.changes import parse_deletion, parse_write, serialize_change
 from milkslate.sync.cursors import format_cursor, parse_cursor
 from milkslate.sync.reads import read_sync_page
 from milkslate.sync.record_types import ENTRY, PAYMENT, RATE_CHANGE, SETTINGS, SUPPLIER, RecordType
@@ -29,12 +30,12 @@ blueprint = Blueprint("sync", __name__)
 
 @blueprint.get("/sync")
 def get_changes() -> ResponseReturnValue:
-    user_id = authenticate_request().user_id
-    since = request.args.get("since")
-    cursor = parse_cursor(since) if since else None
-    page = read_sync_page(db.session.connection(), get_config(), user_id, cursor)
-    # Ending with a rollback would make psycopg discard the connection's prepared statements.
-    db.session.commit()
+    # `begin` commits; a rollback would make psycopg discard the connection's prepared statements.
+    with db.engine.begin() as connection:
+        user_id = authenticate_request(connection).user_id
+        since = request.args.get("since")
+        cursor = parse_cursor(since) if since else None
+        page = read_sync_page(connection, get_config(), user_id, cursor)
     response = jsonify(
         changes=[serialize_change(change) for change in page.changes],
         cursor=format_cursor(page.cursor),
@@ -51,20 +52,18 @@ def put_settings() -> ResponseReturnValue:
 
 
 def put_record(record_type: RecordType, record_id: str) -> ResponseReturnValue:
-    user_id = authenticate_request().user_id
-    change = parse_write(record_type, record_id, read_json_body())
-    return _commit_change(user_id, change)
+    with db.engine.begin() as connection:
+        user_id = authenticate_request(connection).user_id
+        change = parse_write(record_type, record_id, read_json_body())
+        stored = apply_change(connection, get_config(), user_id, change)
+    return serialize_change(stored)
 
 
 def delete_record(record_type: RecordType, record_id: str) -> ResponseReturnValue:
-    user_id = authenticate_request().user_id
-    change = parse_deletion(record_type, record_id, request.args.to_dict())
-    return _commit_change(user_id, change)
-
-
-def _commit_change(user_id: UUID, change: Change) -> ResponseReturnValue:
-    stored = apply_change(db.session.connection(), get_config(), user_id, change)
-    db.session.commit()
+    with db.engine.begin() as connection:
+        user_id = authenticate_request(connection).user_id
+        change = parse_deletion(record_type, record_id, request.args.to_dict())
+        stored = apply_change(connection, get_config(), user_id, change)
     return serialize_change(stored)
 
 
