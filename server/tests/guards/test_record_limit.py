@@ -33,8 +33,15 @@ def test_record_can_be_edited_at_the_limit(limited_device):
     assert put_record(limited_device, ENTRY, updatedAt=LATER).json["updatedAt"] == LATER
 
 
-def test_edits_and_other_accounts_do_not_count(limited_device, other_account_device):
+def test_edit_does_not_count_toward_the_limit(limited_device):
+    put_record(limited_device, ENTRY, updatedAt=LATER)
+
+    assert put_record(limited_device, PAYMENT).status_code == 200
+
+
+def test_other_account_does_not_count_toward_the_limit(limited_device, other_account_device):
     put_record(other_account_device, SETTINGS)
+    # Rows are counted only once the account's version is past the limit.
     put_record(limited_device, ENTRY, updatedAt=LATER)
 
     assert put_record(limited_device, PAYMENT).status_code == 200

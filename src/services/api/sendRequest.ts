@@ -1,7 +1,7 @@
 import { ApiError, createResponseError } from './ApiError';
 import type { components } from './schema';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface FetchResult<Data> {
   data?: Data;

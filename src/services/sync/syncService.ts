@@ -9,8 +9,6 @@ import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import type { SyncDependencies } from './types';
 
-export type SyncService = ReturnType<typeof createSyncService>;
-
 /** Each auth session has its own queue, so a stalled request of an ended one delays nothing. */
 function createSyncQueue(dependencies: SyncDependencies, authSession: AuthSession) {
   const mutex = new Mutex();

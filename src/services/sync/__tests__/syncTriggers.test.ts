@@ -10,8 +10,8 @@ import { startSyncTriggers } from '../syncTriggers';
 let api: FakeApi;
 let device: TestDevice;
 let stopTriggers: () => void;
-/** When each pull after the sign-in started, in seconds. */
-let pullTimes: number[];
+/** When each pull after the sign-in started. */
+let pullTimesSeconds: number[];
 
 function setAppState(appState: AppStateStatus): void {
   AppState.currentState = appState;
@@ -30,10 +30,10 @@ beforeEach(async () => {
   stopTriggers = startSyncTriggers(device.dataLayer);
   await device.signIn(CREDENTIALS);
 
-  pullTimes = [];
+  pullTimesSeconds = [];
   device.fetch = (request) => {
     if (request.url.includes('/sync')) {
-      pullTimes.push(Date.now() / 1000);
+      pullTimesSeconds.push(Date.now() / 1000);
     }
     return fetch(request);
   };
@@ -44,7 +44,7 @@ afterEach(() => stopTriggers());
 it('syncs every minute in the foreground', async () => {
   await advanceSeconds(180);
 
-  expect(pullTimes).toEqual([60, 120, 180]);
+  expect(pullTimesSeconds).toEqual([60, 120, 180]);
 });
 
 it('pauses in the background and syncs on return to the foreground', async () => {
@@ -54,7 +54,7 @@ it('pauses in the background and syncs on return to the foreground', async () =>
   setAppState('active');
   await advanceSeconds(60);
 
-  expect(pullTimes).toEqual([200, 260]);
+  expect(pullTimesSeconds).toEqual([200, 260]);
 });
 
 it('syncs on reconnection', async () => {
@@ -64,7 +64,7 @@ it('syncs on reconnection', async () => {
   api.goOnline();
   await advanceSeconds(1);
 
-  expect(pullTimes).toEqual([5]);
+  expect(pullTimesSeconds).toEqual([5]);
 });
 
 it("tests reachability against the API's health route", () => {
@@ -81,7 +81,7 @@ it.each([
 
   await advanceSeconds(180);
 
-  expect(pullTimes).toEqual([]);
+  expect(pullTimesSeconds).toEqual([]);
 });
 
 describe('while syncs fail', () => {
@@ -102,7 +102,7 @@ describe('while syncs fail', () => {
 
     await advanceSeconds(200);
 
-    expect(pullTimes).toEqual(expected);
+    expect(pullTimesSeconds).toEqual(expected);
   });
 
   it('returns to one sync a minute after a success', async () => {
@@ -111,6 +111,6 @@ describe('while syncs fail', () => {
     api.restoreRoute('GET /sync');
     await advanceSeconds(70);
 
-    expect(pullTimes).toEqual([60, 61, 63, 123]);
+    expect(pullTimesSeconds).toEqual([60, 61, 63, 123]);
   });
 });
