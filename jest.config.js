@@ -2,7 +2,6 @@ const UNCOMPILED_PACKAGES = [
   '@?expo',
   '@?react-native',
   '@formatjs',
-  '@shopify/flash-list',
   'standard-navigation',
   'uuid',
 ];

@@ -17,14 +17,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('crypto').randomBytes }));
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
 
-// Jest has no layout, so a list gets a phone-sized viewport and rows of a fixed height.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
-}));
-
 beforeEach(async () => {
   await AsyncStorage.clear();
 });

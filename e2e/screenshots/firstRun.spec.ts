@@ -1,3 +1,4 @@
+import { DEVICE_STATE_KEY } from '../../dev/browser/deviceState';
 import { createAccount } from '../support/accounts';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -68,4 +69,11 @@ test('Onboarding', async ({ phone, page, t, captureScreen }) => {
 
   await phone.tapButton(t('common.continue'));
   await captureScreen('onboarding-reminder');
+});
+
+test('Startup error', async ({ phone, page, t, captureScreen }) => {
+  await page.evaluate((key) => localStorage.setItem(key, 'not JSON'), DEVICE_STATE_KEY);
+  await phone.openApp();
+  await expect(page.getByText(t('common.renderError.title'))).toBeVisible();
+  await captureScreen('startup-error');
 });

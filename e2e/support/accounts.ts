@@ -44,7 +44,7 @@ export async function createAuthSession(account: Account): Promise<AuthSession> 
 }
 
 /** Writes `records` through the API, as another phone of the account would. */
-export async function uploadRecords(account: Account, records: Partial<Household>): Promise<void> {
+async function uploadRecords(account: Account, records: Partial<Household>): Promise<void> {
   const { settings, suppliers = [], rateChanges = [], entries = [], payments = [] } = records;
   const { token } = await createAuthSession(account);
   const client = createApiClient(token);

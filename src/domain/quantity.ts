@@ -1,9 +1,9 @@
 import { normalizeInput } from './text';
 
 export const ML_PER_LITRE = 1000;
-export const QTY_MULTIPLE_ML = 50;
+const QTY_MULTIPLE_ML = 50;
 export const QTY_STEP_ML = 250;
-export const MAX_QTY_ML = 20_000;
+const MAX_QTY_ML = 20_000;
 
 export type QuantityError =
   | { code: 'empty' | 'notNumber' | 'zero' | 'tooLarge' | 'notMultiple' }

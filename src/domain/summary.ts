@@ -11,6 +11,8 @@ export type WeekSummary = EntryTotals & { range: DateRange };
 
 export interface PeriodSummary extends EntryTotals {
   range: DateRange;
+  /** Undefined for all suppliers. */
+  supplierId: string | undefined;
   paidMinor: number;
   openingBalanceMinor: number;
   closingBalanceMinor: number;
@@ -52,6 +54,7 @@ export function summarizePeriod(household: Household, query: DayQuery): PeriodSu
 
   return {
     range,
+    supplierId,
     ...totals,
     paidMinor,
     openingBalanceMinor: closingBalanceMinor - totals.totalMinor + paidMinor,

@@ -54,10 +54,7 @@ export function createSupplier(
 }
 
 /** True if other deliveries are expected under `schedule`. A change of quantity does not count. */
-export function changesExpectedDeliveries(
-  supplier: SupplierData,
-  schedule: SupplierSchedule,
-): boolean {
+function changesExpectedDeliveries(supplier: SupplierData, schedule: SupplierSchedule): boolean {
   return (
     supplier.sessions !== schedule.sessions ||
     supplier.deliveryWeekdays.join() !== schedule.deliveryWeekdays.join()

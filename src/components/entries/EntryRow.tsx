@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openEntryEditor } from '@/components/navigation/links';
@@ -16,7 +17,7 @@ interface EntryRowProps {
   supplierName: string;
 }
 
-export function EntryRow({ entry, supplierName }: EntryRowProps) {
+export const EntryRow = memo(function EntryRow({ entry, supplierName }: EntryRowProps) {
   const { t } = useTranslation();
   const { formatLitres, formatMoney } = useFormatter();
   const isDelivered = entry.status === 'delivered';
@@ -42,4 +43,4 @@ export function EntryRow({ entry, supplierName }: EntryRowProps) {
       <SyncMarker syncState={entry.syncState} />
     </Row>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openPaymentEditor } from '@/components/navigation/links';
@@ -18,7 +19,11 @@ interface PaymentRowProps {
   isDuplicate?: boolean;
 }
 
-export function PaymentRow({ payment, supplierName, isDuplicate = false }: PaymentRowProps) {
+export const PaymentRow = memo(function PaymentRow({
+  payment,
+  supplierName,
+  isDuplicate = false,
+}: PaymentRowProps) {
   const { t } = useTranslation();
   const { formatShortDate, formatMoney, formatPeriod } = useFormatter();
   const method = t(`payments.methods.${payment.method}`);
@@ -40,4 +45,4 @@ export function PaymentRow({ payment, supplierName, isDuplicate = false }: Payme
       <SyncMarker syncState={payment.syncState} />
     </Row>
   );
-}
+});

@@ -1,13 +1,14 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { FLOATING_AREA_HEIGHT } from './Screen';
 
-export interface GroupedListProps<Item> extends Pick<FlashListProps<Item>, 'refreshControl'> {
+const MOUNTED_SCREEN_COUNT = 5;
+
+export interface GroupedListProps<Item> extends Pick<FlatListProps<Item>, 'refreshControl'> {
   /** Items of one group are adjacent. */
   items: readonly Item[];
   getGroupKey: (item: Item) => string;
@@ -17,7 +18,10 @@ export interface GroupedListProps<Item> extends Pick<FlashListProps<Item>, 'refr
   emptyState?: ReactElement;
 }
 
-/** A virtualized list whose groups look like `RowGroup`s. Its cost does not grow with `items`. */
+/**
+ * A virtualized list whose groups look like `RowGroup`s. It is not a FlashList, which measures rows
+ * as zero high on a hidden screen and then mounts all of them.
+ */
 export function GroupedList<Item extends { id: string }>({
   items,
   getGroupKey,
@@ -50,15 +54,14 @@ export function GroupedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.id}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}
       refreshControl={refreshControl}
-      // Anchoring the first visible row would scroll a newly saved row out of view above it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={MOUNTED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MonthCard } from '@/components/calendar/MonthCard';
@@ -17,6 +17,7 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { Tile } from '@/components/ui/Tile';
 import { getMonth, getMonthRange } from '@/domain/dates';
 import { summarizeDays } from '@/domain/days';
+import { selectEntries } from '@/domain/entries';
 import { useHousehold } from '@/hooks/useHousehold';
 import { useSelectedMonth } from '@/hooks/useSelectedMonth';
 import { useToday } from '@/hooks/useToday';
@@ -28,6 +29,8 @@ export default function CalendarScreen() {
   const [month, selectMonth] = useSelectedMonth();
   const [supplierId, setSupplierId] = useState<string>();
   const days = summarizeDays(household, { range: getMonthRange(month), today, supplierId });
+  // The grid changes first; the rows under it follow.
+  const listedMonth = useDeferredValue(month);
 
   const actions = (
     <>
@@ -53,7 +56,7 @@ export default function CalendarScreen() {
   return (
     <TabScreen title={t('calendar.title')} actions={actions} floatingAction={todayButton}>
       <EntryList
-        entries={days.flatMap((day) => day.entries)}
+        entries={selectEntries(household, getMonthRange(listedMonth), supplierId)}
         refreshControl={<SyncRefreshControl />}
         header={
           <>

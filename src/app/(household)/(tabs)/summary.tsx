@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AdSlot } from '@/components/ads/AdSlot';
 import { BalanceTable } from '@/components/summary/BalanceTable';
 import { DailyLitresCard } from '@/components/summary/DailyLitresCard';
-import { DaySection } from '@/components/summary/DaySection';
-import { PaymentSection } from '@/components/summary/PaymentSection';
 import { ShareStatementButton } from '@/components/summary/ShareStatementButton';
-import { WeekSection } from '@/components/summary/WeekSection';
+import { SummaryTables } from '@/components/summary/SummaryTables';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { ChipSelect } from '@/components/ui/ChipSelect';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -20,7 +18,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { Tile } from '@/components/ui/Tile';
 import { getMonthRange } from '@/domain/dates';
-import { summarizePeriod } from '@/domain/summary';
+import { summarizePeriod, type PeriodSummary } from '@/domain/summary';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold } from '@/hooks/useHousehold';
 import { useSelectedMonth } from '@/hooks/useSelectedMonth';
@@ -35,8 +33,12 @@ export default function SummaryScreen() {
   const today = useToday();
   const [month, selectMonth] = useSelectedMonth();
   const [supplierId, setSupplierId] = useState<string>();
-  const summary = summarizePeriod(household, { range: getMonthRange(month), today, supplierId });
-  const hasMilk = summary.totalMl > 0;
+  const summary = useMemo(
+    () => summarizePeriod(household, { range: getMonthRange(month), today, supplierId }),
+    [household, month, supplierId, today],
+  );
+  // A daily payer's month has about a hundred rows, all below the fold.
+  const deferredSummary = useDeferredValue<PeriodSummary | null>(summary, null);
 
   return (
     <TabScreen
@@ -63,7 +65,7 @@ export default function SummaryScreen() {
           ]}
         />
         <BalanceTable summary={summary} />
-        {hasMilk ? (
+        {summary.totalMl > 0 ? (
           <DailyLitresCard days={summary.days} />
         ) : (
           <EmptyState
@@ -82,9 +84,7 @@ export default function SummaryScreen() {
             }
           />
         </RowGroup>
-        {hasMilk && <WeekSection weeks={summary.weeks} today={today} />}
-        <PaymentSection payments={summary.payments} />
-        <DaySection days={summary.days} supplierId={supplierId} />
+        {deferredSummary && <SummaryTables summary={deferredSummary} />}
       </ScrollContent>
     </TabScreen>
   );
