@@ -6,7 +6,7 @@ import { spacing } from '@/constants/layout';
 import type { EntryTotals } from '@/domain/entries';
 import { useFormatter } from '@/hooks/useFormatter';
 
-const AMOUNT_COLUMN_WIDTH = 76;
+const AMOUNT_COLUMN_WIDTH = 68;
 
 interface TotalsRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'onPress'> {
   totals: EntryTotals;
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: spacing.xs,
+    columnGap: spacing.md,
   },
   amount: { minWidth: AMOUNT_COLUMN_WIDTH },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/constants/layout';
+import { useIsLargeTextLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { IconLabel } from './IconLabel';
@@ -21,6 +22,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeTextLayout();
   const selectedStyle = {
     backgroundColor: colors.background,
     boxShadow: `0 1px 2px ${colors.shadow}`,
@@ -30,7 +32,7 @@ export function SegmentedControl<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.control }]}
+      style={[styles.track, !isLargeText && styles.horizontal, { backgroundColor: colors.control }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -40,7 +42,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[styles.segment, !isLargeText && styles.equalWidth, isSelected && selectedStyle]}
           >
             <IconLabel
               icon={option.icon}
@@ -56,9 +58,10 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: spacing.xxs, borderRadius: radii.control },
+  horizontal: { flexDirection: 'row' },
+  equalWidth: { flex: 1 },
+  track: { padding: spacing.xxs, borderRadius: radii.control },
   segment: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
