@@ -15,6 +15,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('crypto').randomBytes }));
+jest.mock('expo-haptics');
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
 
 beforeEach(async () => {
