@@ -18,7 +18,6 @@ import { SETTINGS_ID, type LocalRecord, type RecordKey, type RecordUpdate } from
 import {
   createPendingRecord,
   getEditTimestamp,
-  getFillTimestamp,
   getSuccessorTimestamp,
   mergeChange,
 } from './versioning';
@@ -71,7 +70,7 @@ function planSettingsEdit(records: RecordStorage, changes: SettingsChanges): Wri
   return planEdit(records, key, { ...stored, ...changes, reminder });
 }
 
-function planSuccessor(previous: LocalRecord, key: RecordKey, data: Data): Write {
+function planSuccessor(previous: LocalRecord | undefined, key: RecordKey, data: Data): Write {
   const updatedAt = getSuccessorTimestamp(previous);
   return { previous, next: createPendingRecord(previous, { ...key, updatedAt, data }) };
 }
@@ -83,11 +82,7 @@ function getEntryKey(entry: EntryData): RecordKey<'entry'> {
 function planFill(records: RecordStorage, entry: EntryData): Write[] {
   const key = getEntryKey(entry);
   const previous = records.findRecord(key);
-  if (previous?.data) {
-    return [];
-  }
-  const updatedAt = getFillTimestamp(previous, records.getServerTimeMs());
-  return [{ previous, next: createPendingRecord(previous, { ...key, updatedAt, data: entry }) }];
+  return previous?.data ? [] : [planSuccessor(previous, key, entry)];
 }
 
 /** Takes only the rate of `repriced`, since a sync may have changed the entry after it was read. */

@@ -1,16 +1,14 @@
 import { isSameVersion } from './recordData';
 import type { Change, LocalRecord, RecordVersion } from './types';
 
-/** Longer than any record has existed, so a backdated fill is earlier than every edit. */
-const FILL_BACKDATE_MS = 50 * 365 * 86_400_000;
-
 export function hasRefusedTimestamp(record: LocalRecord): boolean {
   return record.error?.fields?.updatedAt !== undefined;
 }
 
 /**
- * The `updatedAt` of a recomputed rate or an undo: the earliest one that replaces `previous`.
- * Such a write loses to anything that a user has since saved on another device.
+ * The `updatedAt` of a fill, a recomputed rate or an undo: the earliest one that replaces
+ * `previous`. Such a write loses to anything that a user has since saved on another device, and of
+ * two such writes the first to sync wins.
  */
 export function getSuccessorTimestamp(previous: RecordVersion | undefined): string {
   const previousMs = previous ? Date.parse(previous.updatedAt) : 0;
@@ -24,11 +22,6 @@ export function getEditTimestamp(previous: LocalRecord | undefined, serverTimeMs
     previous && hasRefusedTimestamp(previous) ? previous.serverCopy : previous;
   const successor = getSuccessorTimestamp(lastValidVersion);
   return now > successor ? now : successor;
-}
-
-/** The `updatedAt` of a fill. It loses to another device's edit, but replaces an earlier fill. */
-export function getFillTimestamp(previous: LocalRecord | undefined, serverTimeMs: number): string {
-  return getEditTimestamp(previous, serverTimeMs - FILL_BACKDATE_MS);
 }
 
 /** Returns the pending record with which `change` replaces `previous`. */

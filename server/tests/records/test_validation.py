@@ -145,7 +145,7 @@ def test_rate_change_may_be_in_the_future(device):
     assert device.put(f"/rate-changes/{SUPPLIER_ID}_2100-12-31", json=body).status_code == 200
 
 
-def test_earliest_timestamp_of_a_backdated_fill_is_accepted(device):
+def test_earliest_timestamp_of_a_fill_is_accepted(device):
     assert put_record(device, ENTRY, updatedAt="1970-01-01T00:00:00.001Z").status_code == 200
 
 
