@@ -19,6 +19,14 @@ export function pressButton(name: Name): Promise<void> {
   return pressControl('button', name);
 }
 
+/** Delivers both presses before the first one's work has finished, as on a busy JS thread. */
+export async function doublePressButton(name: Name): Promise<void> {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushUpdates();
+}
+
 /** Waits as long as a user takes to read the toast. */
 export async function pressUndo(): Promise<void> {
   await advanceTime(1000);

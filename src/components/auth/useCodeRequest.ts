@@ -17,7 +17,7 @@ interface CodeRequest {
 
 export const RESEND_DELAY_SECONDS = 60;
 
-/** True if the refusal means that a code was mailed within the last minute, so it is still valid. */
+/** True if `error` means that a code was mailed within the last minute, so it is still valid. */
 function isCodeAlreadySent(error: Error | null): boolean {
   return (
     hasErrorCode(error, 'rate_limited') &&

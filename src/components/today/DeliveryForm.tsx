@@ -31,15 +31,16 @@ export function DeliveryForm({ supplierName, usualEntry, editedText, onEdit }: D
   const quantityText = editedText ?? formatNumber(usualEntry.qtyMl);
   const { data: qtyMl, error } = quantitySchema.safeParse(quantityText);
 
-  function writeEntry(writtenQtyMl: number, message: string) {
+  async function writeEntry(writtenQtyMl: number, message: string) {
     const entry = applyQuantity(usualEntry, writtenQtyMl);
-    void reportWrite(saveEntry.mutateAsync({ entry }), message);
+    await reportWrite(saveEntry.mutateAsync({ entry }), message);
   }
 
-  function saveDelivery() {
+  async function saveDelivery() {
     setIsSubmitted(true);
     if (qtyMl) {
-      writeEntry(qtyMl, t(`today.saved.${usualEntry.session}`, { quantity: formatLitres(qtyMl) }));
+      const quantity = formatLitres(qtyMl);
+      await writeEntry(qtyMl, t(`today.saved.${usualEntry.session}`, { quantity }));
     }
   }
 

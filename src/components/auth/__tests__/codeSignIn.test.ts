@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressControl, selectOption } from '@test/actions';
+import {
+  doublePressButton,
+  fillField,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '@test/actions';
 import { buildEntry, buildHousehold } from '@test/factories';
 import { installFakeApi, TEST_CODE, TEST_EMAIL } from '@test/fakeApi';
 import { advanceTime, installOfflineApi, renderApp } from '@test/renderApp';
@@ -26,6 +32,15 @@ describe('the sign-in screen', () => {
     expect(api.getRequests('POST /auth/code')).toMatchObject([
       { body: { email: 'home@example.com' } },
     ]);
+  });
+
+  it('requests one code on a double tap', async () => {
+    const { api } = await renderApp({ isSignedIn });
+    await fillField('E-mail', TEST_EMAIL);
+
+    await doublePressButton('Send code');
+
+    expect(api.getRequests('POST /auth/code')).toHaveLength(1);
   });
 
   it('refuses an incomplete address', async () => {
@@ -174,7 +189,7 @@ describe('the first download', () => {
 });
 
 describe('after a 401 with an unsynced entry', () => {
-  async function renderExpiredSession() {
+  async function renderExpiredAuthSession() {
     const api = installFakeApi();
     api.failRoute('GET /sync', { code: 'unauthorized' });
     await renderApp({ api, entries: [buildEntry({ syncState: 'pending' })] });
@@ -183,7 +198,7 @@ describe('after a 401 with an unsynced entry', () => {
   }
 
   it('uploads the entry when the same user signs in', async () => {
-    const api = await renderExpiredSession();
+    const api = await renderExpiredAuthSession();
 
     await signInWithCode();
 
@@ -191,7 +206,7 @@ describe('after a 401 with an unsynced entry', () => {
   });
 
   it('confirms the loss before another user signs in', async () => {
-    await renderExpiredSession();
+    await renderExpiredAuthSession();
 
     await signInWithCode('other@example.com');
 

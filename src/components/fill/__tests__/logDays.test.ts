@@ -1,7 +1,7 @@
 /** @jest-environment ./test/timeZoneEnvironment.js */
 import { screen } from '@testing-library/react-native';
 
-import { pickDateRange, pressButton, pressControl } from '@test/actions';
+import { doublePressButton, pickDateRange, pressButton, pressControl } from '@test/actions';
 import {
   buildDailyEntries,
   buildEntry,
@@ -68,4 +68,13 @@ it('offers to change a notebook balance that may include the days', async () => 
   await pressButton('Change that balance');
 
   expect(screen.getByLabelText('Balance from your notebook')).toHaveDisplayValue('1,240.00');
+});
+
+it('returns to Calendar after a double tap', async () => {
+  await renderApp({ route: '/calendar' });
+  await pressButton('Log several days');
+
+  await doublePressButton(/Add usual milk/);
+
+  expect(screen.getByRole('heading', { name: 'Calendar' })).toBeOnTheScreen();
 });

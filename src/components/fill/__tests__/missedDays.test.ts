@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressUndo, pressControl } from '@test/actions';
+import { doublePressButton, pressButton, pressControl, pressUndo } from '@test/actions';
 import { buildSupplier } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 
@@ -52,6 +52,16 @@ it('reverts the whole fill with one Undo', async () => {
   await renderApp({ suppliers });
   await pressButton('Fill in');
   await pressButton(/Add usual milk/);
+
+  await pressUndo();
+
+  expect(screen.getByText('7 days are not fully logged')).toBeOnTheScreen();
+});
+
+it('reverts a double-tapped fill with one Undo', async () => {
+  await renderApp({ suppliers });
+  await pressButton('Fill in');
+  await doublePressButton(/Add usual milk/);
 
   await pressUndo();
 

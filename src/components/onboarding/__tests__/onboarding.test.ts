@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pickTime, pressButton, pressControl, selectOption } from '@test/actions';
+import {
+  doublePressButton,
+  fillField,
+  pickTime,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '@test/actions';
 import { renderApp, type RenderOptions } from '@test/renderApp';
 
 async function renderFilledFirstStep(options: RenderOptions = {}) {
@@ -103,6 +110,28 @@ it('schedules the reminder at the chosen time', async () => {
   expect(services.notifier.getScheduled()[0]?.triggerAtMs).toBe(
     Date.parse('2027-01-23T07:30+05:30'),
   );
+});
+
+describe('a double tap on the last button', () => {
+  async function finishWithDoubleTap() {
+    const app = await renderFilledFirstStep();
+    await pressButton('Continue');
+    await pressButton('Continue');
+    await doublePressButton('Turn on reminders');
+    return app;
+  }
+
+  it('creates one supplier', async () => {
+    const { api } = await finishWithDoubleTap();
+
+    expect(api.getChanges('supplier')).toHaveLength(1);
+  });
+
+  it('requests permission once', async () => {
+    const { services } = await finishWithDoubleTap();
+
+    expect(services.notifier.requestPermission).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('after a restart on the second step', () => {

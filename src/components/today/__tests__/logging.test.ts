@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { failNextStorageWrite, fillField, pressButton, pressUndo } from '@test/actions';
+import {
+  doublePressButton,
+  failNextStorageWrite,
+  fillField,
+  pressButton,
+  pressUndo,
+} from '@test/actions';
 import {
   buildEntry,
   buildRateChange,
@@ -84,6 +90,15 @@ it('blocks a typed quantity that is not a multiple of 50 ml', async () => {
 it('reopens the form on Undo', async () => {
   await renderApp();
   await pressButton('Save');
+
+  await pressUndo();
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+});
+
+it.each(['Save', 'No delivery'])('reverts a double tap on "%s" with one Undo', async (name) => {
+  await renderApp();
+  await doublePressButton(name);
 
   await pressUndo();
 
