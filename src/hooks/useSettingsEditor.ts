@@ -1,5 +1,6 @@
 import type { Settings } from '@/domain/records';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import type { SettingsChanges } from '@/repositories/householdRepository';
 
 import { useHousehold } from './useHousehold';
 import { useSaveSettings } from './useSettings';
@@ -8,7 +9,7 @@ import { useWriteFeedback } from './useWriteFeedback';
 interface SettingsEditor {
   settings: Settings;
   /** Resolves to whether the write succeeded. */
-  updateSettings: (changes: Partial<Settings>) => Promise<boolean>;
+  updateSettings: (changes: SettingsChanges) => Promise<boolean>;
 }
 
 export function useSettingsEditor(): SettingsEditor {
@@ -18,6 +19,6 @@ export function useSettingsEditor(): SettingsEditor {
 
   return {
     settings,
-    updateSettings: (changes) => reportWrite(saveSettings.mutateAsync({ ...settings, ...changes })),
+    updateSettings: (changes) => reportWrite(saveSettings.mutateAsync(changes)),
   };
 }

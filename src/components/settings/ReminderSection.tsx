@@ -16,7 +16,7 @@ export function ReminderSection() {
   const { reminder } = settings;
 
   function updateReminder(changes: Partial<ReminderSettings>) {
-    void updateSettings({ reminder: { ...reminder, ...changes } });
+    void updateSettings({ reminder: changes });
     if ((changes.enabled || changes.eveningEnabled) && permission === 'undetermined') {
       void requestPermission();
     }

@@ -30,15 +30,17 @@ describe('changing the currency', () => {
     expect(screen.getByText('€60.00/L · Morning')).toBeOnTheScreen();
   });
 
-  it.each(['JPY', 'KWD'])(
-    'omits %s, which has other decimal places, and says why',
-    async (code) => {
-      await searchCurrency(code);
+  it.each(['JPY', 'KWD'])('omits %s, which has other decimal places', async (code) => {
+    await searchCurrency(code);
 
-      expect(screen.getByText('No currency found')).toBeOnTheScreen();
-      expect(screen.getByText(/Only currencies with 2 decimal places/)).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByText('No currency found')).toBeOnTheScreen();
+  });
+
+  it('says why some currencies are omitted', async () => {
+    await searchCurrency('JPY');
+
+    expect(screen.getByText(/Only currencies with 2 decimal places/)).toBeOnTheScreen();
+  });
 });
 
 it("follows the device's language", async () => {
@@ -63,12 +65,25 @@ it('keeps the chosen language after a restart', async () => {
   expect(screen.getByRole('heading', { name: 'आज' })).toBeOnTheScreen();
 });
 
-it('applies the chosen appearance to its own and the native views', async () => {
-  const { services } = await renderApp({ route });
+describe('the chosen appearance', () => {
+  async function selectDarkAppearance() {
+    const app = await renderApp({ route });
+    await pressButton('Appearance');
+    await selectOption('Dark');
+    return app;
+  }
 
-  await pressButton('Appearance');
-  await selectOption('Dark');
+  it("applies to the app's views", async () => {
+    await selectDarkAppearance();
 
-  expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: darkColors.text });
-  expect(services.setNativeColorScheme).toHaveBeenLastCalledWith('dark');
+    expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
+      color: darkColors.text,
+    });
+  });
+
+  it('applies to the native views', async () => {
+    const { services } = await selectDarkAppearance();
+
+    expect(services.setNativeColorScheme).toHaveBeenLastCalledWith('dark');
+  });
 });

@@ -1,5 +1,5 @@
 /** @jest-environment ./test/timeZoneEnvironment.js */
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { toInstant } from '@/domain/dates';
 import type { PermissionStatus } from '@/services/types';
@@ -132,6 +132,18 @@ describe('the reminder settings', () => {
     ]);
   });
 
+  it('keep both switches when the second is toggled before the first is stored', async () => {
+    const { api } = await renderApp({ route });
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Daily reminder' }));
+    fireEvent.press(screen.getByRole('switch', { name: 'Evening reminder' }));
+    await flushUpdates();
+
+    expect(api.getChanges('settings')).toMatchObject([
+      { data: { reminder: { enabled: true, eveningEnabled: true } } },
+    ]);
+  });
+
   it('ask for permission when a reminder is switched on', async () => {
     const { services } = await renderApp({ route });
 
@@ -148,12 +160,17 @@ describe('the reminder settings', () => {
     expect(notifier.getScheduled()).toHaveLength(30);
   });
 
+  it('show a notice when permission is denied', async () => {
+    await renderWithReminder({ route }, 'denied');
+
+    expect(screen.getByText('Reminders are off in system settings')).toBeOnTheScreen();
+  });
+
   it('link to the system settings when permission is denied', async () => {
     const { services } = await renderWithReminder({ route }, 'denied');
 
     await pressButton('Open system settings');
 
-    expect(screen.getByText('Reminders are off in system settings')).toBeOnTheScreen();
     expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
