@@ -1,7 +1,7 @@
 import { groupBy } from './collections';
 import { MAX_DATE, MIN_DATE, type DateRange, type LocalDate } from './dates';
 import { selectEntries } from './entries';
-import { compareNewestFirst, sumPayments } from './payments';
+import { compareNewestFirst, getPaymentPeriod, sumPayments } from './payments';
 import { getPresetRange } from './rangePresets';
 import type { Household, Payment, PaymentData, PaymentMethod, Supplier } from './records';
 
@@ -45,7 +45,7 @@ function buildSuggestion(
   return { throughDate, amountMinor, period: from && to ? { from, to } : null };
 }
 
-/** Returns the full balance and the dues up to last week and last month, if positive and distinct. */
+/** Returns the full balance and the dues to last week and last month, if positive and distinct. */
 export function listPaymentSuggestions(
   household: Household,
   supplier: Supplier,
@@ -72,6 +72,14 @@ export function listPaymentSuggestions(
 export function getLastMethod(household: Household, supplierId: string): PaymentMethod {
   const [latestPayment] = selectSupplierPayments(household, supplierId).sort(compareNewestFirst);
   return latestPayment?.method ?? 'cash';
+}
+
+/** A null `period` keeps a single bound, which the API allows and the editor cannot show. */
+export function applyPeriod(payment: PaymentData, period: DateRange | null): PaymentData {
+  if (!period && !getPaymentPeriod(payment)) {
+    return payment;
+  }
+  return { ...payment, periodFrom: period?.from ?? null, periodTo: period?.to ?? null };
 }
 
 function isSameTransaction(first: PaymentData, second: PaymentData): boolean {

@@ -23,7 +23,10 @@ export function getUsualSessions({ sessions }: Pick<SupplierData, 'sessions'>): 
   return sessions === 'both' ? SESSIONS : [sessions];
 }
 
-export function getUsualQtyMl(supplier: SupplierData, session: Session): number {
+export function getUsualQtyMl(
+  supplier: Pick<SupplierData, 'sessions' | 'defaultQtyMl' | 'defaultEveningQtyMl'>,
+  session: Session,
+): number {
   if (supplier.sessions === 'both' && session === 'evening') {
     return supplier.defaultEveningQtyMl ?? supplier.defaultQtyMl;
   }

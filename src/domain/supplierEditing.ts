@@ -11,6 +11,8 @@ export type SupplierSchedule = Pick<
   'sessions' | 'defaultQtyMl' | 'defaultEveningQtyMl' | 'deliveryWeekdays'
 >;
 
+export type SupplierChanges = Partial<SupplierData>;
+
 /** `SupplierDetails` as typed into the form. */
 export interface SupplierDetailsInput {
   name: string;
@@ -61,25 +63,34 @@ function changesExpectedDeliveries(supplier: SupplierData, schedule: SupplierSch
   );
 }
 
-/** Keeps `ratePerLitreMinor`, which is the rate before the first rate change. */
-export function updateSupplier(
+function changesUsualQuantities(supplier: SupplierData, schedule: SupplierSchedule): boolean {
+  return (
+    supplier.defaultQtyMl !== schedule.defaultQtyMl ||
+    supplier.defaultEveningQtyMl !== schedule.defaultEveningQtyMl
+  );
+}
+
+/** Returns the edited fields, never `ratePerLitreMinor`: an edited rate is a rate change. */
+export function getSupplierChanges(
   supplier: SupplierData,
   details: SupplierDetails,
   schedule: SupplierSchedule,
   today: LocalDate,
-): SupplierData {
-  return {
-    ...supplier,
-    ...schedule,
-    name: details.name,
-    initialBalanceMinor: details.initialBalanceMinor,
-    scheduleStartDate: changesExpectedDeliveries(supplier, schedule)
-      ? today
-      : supplier.scheduleStartDate,
-  };
+): SupplierChanges {
+  const changes: SupplierChanges = {};
+  if (details.name !== supplier.name) {
+    changes.name = details.name;
+  }
+  if (details.initialBalanceMinor !== supplier.initialBalanceMinor) {
+    changes.initialBalanceMinor = details.initialBalanceMinor;
+  }
+  if (changesExpectedDeliveries(supplier, schedule)) {
+    return { ...changes, ...schedule, scheduleStartDate: today };
+  }
+  return changesUsualQuantities(supplier, schedule) ? { ...changes, ...schedule } : changes;
 }
 
 /** Deliveries are expected again from `today`, not for the time in the archive. */
-export function restoreSupplier(supplier: SupplierData, today: LocalDate): SupplierData {
-  return { ...supplier, active: true, scheduleStartDate: today };
+export function getRestoreChanges(today: LocalDate): SupplierChanges {
+  return { active: true, scheduleStartDate: today };
 }

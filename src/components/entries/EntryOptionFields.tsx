@@ -16,12 +16,10 @@ interface EntryOptionFieldsProps {
   usualRateMinor: number;
 }
 
-export function EntryOptionFields({
-  form: { control, setFocus },
-  usualRateMinor,
-}: EntryOptionFieldsProps) {
+export function EntryOptionFields({ form, usualRateMinor }: EntryOptionFieldsProps) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
+  const { formatMoney, formatMoneyInput } = useFormatter();
+  const { control, setFocus } = form;
   const { field: noDeliveryField } = useController({ control, name: 'isNoDelivery' });
   const { field: overrideField, fieldState: overrideState } = useController({
     control,
@@ -36,6 +34,15 @@ export function EntryOptionFields({
       setFocus('overrideRateMinor');
     }
   }, [isNewOverride, setFocus]);
+
+  /** A new override starts from the usual rate of the supplier and date that the form holds. */
+  function toggleOverride(isOn: boolean) {
+    const isRateEdited = overrideState.isDirty || form.getFieldState('overrideRateMinor').isDirty;
+    if (isOn && !isRateEdited) {
+      form.setValue('overrideRateMinor', formatMoneyInput(usualRateMinor));
+    }
+    overrideField.onChange(isOn);
+  }
 
   return (
     <>
@@ -52,7 +59,7 @@ export function EntryOptionFields({
             title={t('entries.differentRate')}
             subtitle={t('entries.usualRate', { rate: formatMoney(usualRateMinor) })}
             isOn={overrideField.value}
-            onChange={overrideField.onChange}
+            onChange={toggleOverride}
           />
         )}
       </RowGroup>

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { SYNC_RESET_OPTIONS } from '@/constants/forms';
 import { ML_PER_LITRE } from '@/domain/quantity';
 import { MAX_RATE_MINOR } from '@/domain/rates';
 import type { EntryData, EntryKey } from '@/domain/records';
@@ -57,7 +58,7 @@ export function useEntryForm(entry: EntryData): EntryForm {
 
   return useForm<EntryFormInput, unknown, EntryFormOutput>({
     resolver: zodResolver(z.transform(clearHiddenFields).pipe(outputSchema)),
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: SYNC_RESET_OPTIONS,
     values: {
       supplierId: entry.supplierId,
       date: entry.date,

@@ -42,12 +42,13 @@ export function LedgerRow({ line, supplierId }: LedgerRowProps) {
           onPress={() => openSupplierEditor(supplierId)}
         />
       );
-    case 'milk':
+    case 'milk': {
+      const dates = formatShortDateRange({ from: line.firstDate, to: line.date });
       return (
         <Row
           leading={<Tile icon="water-outline" />}
           title={t('today.milkInMonth', { month: formatMonthName(line.month) })}
-          subtitle={`${formatShortDateRange({ from: line.firstDate, to: line.date })} · ${formatLitres(line.totalMl)}`}
+          subtitle={`${dates} · ${formatLitres(line.totalMl)}`}
           trailing={amounts}
           onPress={() =>
             router.navigate({
@@ -57,6 +58,7 @@ export function LedgerRow({ line, supplierId }: LedgerRowProps) {
           }
         />
       );
+    }
     case 'payment':
       return (
         <Row

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
 import type { LocalDate } from '@/domain/dates';
-import { excludePayment, hasDuplicatePayment } from '@/domain/paymentEditing';
+import { applyPeriod, excludePayment, hasDuplicatePayment } from '@/domain/paymentEditing';
 import type { PaymentData } from '@/domain/records';
 import { getSupplierName } from '@/domain/suppliers';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -44,7 +44,8 @@ export function PaymentEditor({ id, isNew, ...draft }: PaymentDraft) {
   const deletePayment = useDeletePayment();
   const reportWrite = useWriteFeedback();
   const storedPayment = household.payments.find((payment) => payment.id === id);
-  const form = usePaymentForm(storedPayment ?? draft.payment, draft.suggestionDate);
+  const basePayment = storedPayment ?? draft.payment;
+  const form = usePaymentForm(basePayment, draft.suggestionDate);
   const selectedSupplierId = useWatch({ control: form.control, name: 'supplierId' });
   const { isDirty } = form.formState;
   const { closeWithoutPrompt } = useDiscardGuard(isDirty);
@@ -65,12 +66,7 @@ export function PaymentEditor({ id, isNew, ...draft }: PaymentDraft) {
   }
 
   async function submitPayment({ period, suggestionDate, ...fields }: PaymentFormOutput) {
-    const payment = {
-      ...fields,
-      createdAt: draft.payment.createdAt,
-      periodFrom: period?.from ?? null,
-      periodTo: period?.to ?? null,
-    };
+    const payment = applyPeriod({ ...basePayment, ...fields }, period);
     if (hasDuplicatePayment(otherRecords, payment) && !(await confirmDuplicate(payment))) {
       return;
     }

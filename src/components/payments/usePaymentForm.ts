@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { SYNC_RESET_OPTIONS } from '@/constants/forms';
 import type { DateRange, LocalDate } from '@/domain/dates';
 import { getPaymentPeriod, MAX_PAYMENT_MINOR, PAYMENT_METHODS } from '@/domain/payments';
 import type { PaymentData } from '@/domain/records';
@@ -42,7 +43,7 @@ export function usePaymentForm(
 
   return useForm<PaymentFields<string>, unknown, PaymentFormOutput>({
     resolver: zodResolver(schema),
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: SYNC_RESET_OPTIONS,
     values: {
       suggestionDate,
       supplierId: payment.supplierId,

@@ -21,7 +21,7 @@ import { RepricingSwitch } from './RepricingSwitch';
 interface RateChangeSheetProps {
   supplier: Supplier;
   rateMinor: number;
-  onSubmit: (rateChange: RateChangeData, repricedEntries: EntryData[]) => void;
+  onSubmit: (rateChange: RateChangeData, repricedEntries: EntryData[]) => Promise<void>;
   onClose: () => void;
 }
 
@@ -42,9 +42,9 @@ export function RateChangeSheet({ supplier, rateMinor, onSubmit, onClose }: Rate
   const nextChange = findNextRateChange(household, rateChange);
   const repricing = planRepricing(household, rateChange);
 
-  function submitRateChange() {
+  async function submitRateChange() {
     onClose();
-    onSubmit(rateChange, shouldReprice ? repricing.entries : []);
+    await onSubmit(rateChange, shouldReprice ? repricing.entries : []);
   }
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { MIN_DATE } from '@/domain/dates';
 import type { RateChange, Supplier } from '@/domain/records';
 import { getPrecedingRateMinor, planRepricing } from '@/domain/repricing';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -29,6 +30,13 @@ export function RateRemovalSheet({ supplier, rateChange, onClose }: RateRemovalS
   const ratePerLitreMinor = getPrecedingRateMinor(household, supplier, rateChange);
   const repricing = planRepricing(household, { ...rateChange, ratePerLitreMinor });
 
+  function describeRemoval(): string {
+    const rate = formatMoney(ratePerLitreMinor);
+    return rateChange.effectiveFrom === MIN_DATE
+      ? t('rates.removeFromStartMessage', { rate })
+      : t('rates.removeMessage', { rate, date: formatDate(rateChange.effectiveFrom) });
+  }
+
   async function removeRateChange() {
     const repricedEntries = shouldReprice ? repricing.entries : [];
     await reportWrite(
@@ -41,10 +49,7 @@ export function RateRemovalSheet({ supplier, rateChange, onClose }: RateRemovalS
   return (
     <Sheet
       title={t('rates.removeTitle', { rate: formatMoney(rateChange.ratePerLitreMinor) })}
-      subtitle={t('rates.removeMessage', {
-        rate: formatMoney(ratePerLitreMinor),
-        date: formatDate(rateChange.effectiveFrom),
-      })}
+      subtitle={describeRemoval()}
       onClose={onClose}
     >
       <RepricingSwitch repricing={repricing} isOn={shouldReprice} onChange={setShouldReprice} />

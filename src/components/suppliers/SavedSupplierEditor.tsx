@@ -1,12 +1,13 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMissedDaysOffer } from '@/components/fill/useMissedDaysOffer';
 import { getRateMinor } from '@/domain/rates';
-import type { Supplier, SupplierData } from '@/domain/records';
+import type { Supplier } from '@/domain/records';
 import {
-  restoreSupplier,
-  updateSupplier,
+  getRestoreChanges,
+  getSupplierChanges,
+  type SupplierChanges,
   type SupplierDetails,
   type SupplierSchedule,
 } from '@/domain/supplierEditing';
@@ -27,7 +28,7 @@ import { useSupplierScheduleForm } from './useSupplierScheduleForm';
 
 interface PendingRateEdit {
   rateMinor: number;
-  updatedSupplier: SupplierData;
+  supplierChanges: SupplierChanges;
 }
 
 export function SavedSupplierEditor({ supplier }: { supplier: Supplier }) {
@@ -46,14 +47,25 @@ export function SavedSupplierEditor({ supplier }: { supplier: Supplier }) {
     detailsForm.formState.isDirty || isScheduleEdited,
   );
 
-  /** One Undo reverts the supplier and `otherWrites`. */
+  // A sync can change the supplier while a handler awaits a sheet or a dialog.
+  const latestSupplier = useRef(supplier);
+  useEffect(() => {
+    latestSupplier.current = supplier;
+  }, [supplier]);
+
+  /** One Undo reverts `changes` and `otherWrites`. */
   async function saveAndClose(
-    updatedSupplier: SupplierData,
+    changes: SupplierChanges,
     message: string,
     otherWrites: Promise<UndoToken>[] = [],
   ) {
-    const supplierWrite = saveSupplier.mutateAsync({ id: supplier.id, supplier: updatedSupplier });
-    if (await reportWrite(Promise.all([supplierWrite, ...otherWrites]), message)) {
+    const writes = [...otherWrites];
+    // Writing an unchanged supplier would overwrite another device's edit that is not pulled yet.
+    if (Object.keys(changes).length > 0) {
+      const updatedSupplier = { ...latestSupplier.current, ...changes };
+      writes.push(saveSupplier.mutateAsync({ id: supplier.id, supplier: updatedSupplier }));
+    }
+    if (await reportWrite(Promise.all(writes), message)) {
       closeWithoutPrompt();
     }
   }
@@ -62,11 +74,11 @@ export function SavedSupplierEditor({ supplier }: { supplier: Supplier }) {
     if (isScheduleEdited && !(await offerMissedDays())) {
       return;
     }
-    const updatedSupplier = updateSupplier(supplier, details, schedule, today);
+    const supplierChanges = getSupplierChanges(supplier, details, schedule, today);
     if (details.ratePerLitreMinor === currentRateMinor) {
-      await saveAndClose(updatedSupplier, t('suppliers.saved'));
+      await saveAndClose(supplierChanges, t('suppliers.saved'));
     } else {
-      setRateEdit({ rateMinor: details.ratePerLitreMinor, updatedSupplier });
+      setRateEdit({ rateMinor: details.ratePerLitreMinor, supplierChanges });
     }
   }
 
@@ -76,9 +88,9 @@ export function SavedSupplierEditor({ supplier }: { supplier: Supplier }) {
     }
     const { name } = supplier;
     if (!supplier.active) {
-      await saveAndClose(restoreSupplier(supplier, today), t('suppliers.restored', { name }));
+      await saveAndClose(getRestoreChanges(today), t('suppliers.restored', { name }));
     } else if (await offerMissedDays()) {
-      await saveAndClose({ ...supplier, active: false }, t('suppliers.archivedToast', { name }));
+      await saveAndClose({ active: false }, t('suppliers.archivedToast', { name }));
     }
   }
 
@@ -98,7 +110,7 @@ export function SavedSupplierEditor({ supplier }: { supplier: Supplier }) {
           rateMinor={rateEdit.rateMinor}
           onSubmit={(rateChange, repricedEntries) => {
             const rateWrite = saveRateChange.mutateAsync({ rateChange, repricedEntries });
-            void saveAndClose(rateEdit.updatedSupplier, t('rates.changed'), [rateWrite]);
+            return saveAndClose(rateEdit.supplierChanges, t('rates.changed'), [rateWrite]);
           }}
           onClose={() => setRateEdit(undefined)}
         />

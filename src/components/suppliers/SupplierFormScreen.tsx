@@ -17,7 +17,7 @@ interface SupplierFormScreenProps {
   title: string;
   detailsForm: SupplierDetailsForm;
   scheduleForm: SupplierScheduleForm;
-  onSubmit: (details: SupplierDetails, schedule: SupplierSchedule) => void;
+  onSubmit: (details: SupplierDetails, schedule: SupplierSchedule) => Promise<void>;
   /** Shown under the fields. */
   children?: ReactNode;
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -54,6 +55,8 @@ function UsualQuantityField({ form, rateText, name, session }: UsualQuantityFiel
 export function SupplierScheduleFields({ form, rateText }: SupplierScheduleFieldsProps) {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'sessions' });
+  // Until the form has shown both sessions, its one quantity moves with the session.
+  const [hasShownBoth, setHasShownBoth] = useState(false);
   const options = SUPPLIER_SESSIONS.map((value) => ({
     value,
     label: t(`common.sessions.${value}`),
@@ -62,8 +65,10 @@ export function SupplierScheduleFields({ form, rateText }: SupplierScheduleField
 
   /** `defaultQtyMl` is the evening's only while there is no morning, so the two swap. */
   function selectSessions(sessions: SupplierSessions) {
-    const change = [field.value, sessions];
-    if (change.includes('evening') && change.includes('both')) {
+    const hasTwoQuantities = hasShownBoth || field.value === 'both' || sessions === 'both';
+    const togglesMorning = (field.value === 'evening') !== (sessions === 'evening');
+    setHasShownBoth(hasTwoQuantities);
+    if (hasTwoQuantities && togglesMorning) {
       const { defaultQtyMl, defaultEveningQtyMl } = form.getValues();
       form.setValue('defaultQtyMl', defaultEveningQtyMl, { shouldDirty: true });
       form.setValue('defaultEveningQtyMl', defaultQtyMl, { shouldDirty: true });

@@ -3,6 +3,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { SYNC_RESET_OPTIONS } from '@/constants/forms';
 import { MAX_BALANCE_MINOR } from '@/domain/balance';
 import { MAX_RATE_MINOR } from '@/domain/rates';
 import type { SupplierDetails, SupplierDetailsInput } from '@/domain/supplierEditing';
@@ -51,6 +52,6 @@ export function useSupplierDetailsForm(
     resolver: zodResolver(schema),
     defaultValues: draft ?? input,
     values: draft ? undefined : input,
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: SYNC_RESET_OPTIONS,
   });
 }

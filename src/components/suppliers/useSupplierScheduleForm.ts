@@ -3,7 +3,8 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { SUPPLIER_SESSIONS } from '@/domain/schedule';
+import { SYNC_RESET_OPTIONS } from '@/constants/forms';
+import { getUsualQtyMl, SUPPLIER_SESSIONS } from '@/domain/schedule';
 import type { SupplierSchedule, SupplierScheduleInput } from '@/domain/supplierEditing';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -35,10 +36,12 @@ export function useSupplierScheduleForm(
     deliveryWeekdays: z.array(z.number()).min(1, t('suppliers.weekdaysRequired')),
   });
 
+  const eveningQtyMl =
+    schedule.sessions === 'both' ? getUsualQtyMl(schedule, 'evening') : SUGGESTED_EVENING_QTY_ML;
   const input = {
     sessions: schedule.sessions,
     defaultQtyMl: formatNumber(schedule.defaultQtyMl),
-    defaultEveningQtyMl: formatNumber(schedule.defaultEveningQtyMl ?? SUGGESTED_EVENING_QTY_ML),
+    defaultEveningQtyMl: formatNumber(eveningQtyMl),
     deliveryWeekdays: schedule.deliveryWeekdays,
   };
 
@@ -46,6 +49,6 @@ export function useSupplierScheduleForm(
     resolver: zodResolver(z.transform(clearHiddenQuantity).pipe(outputSchema)),
     defaultValues: draft ?? input,
     values: draft ? undefined : input,
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: SYNC_RESET_OPTIONS,
   });
 }

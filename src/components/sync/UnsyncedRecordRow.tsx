@@ -15,7 +15,7 @@ import { useRecordDescription } from './useRecordDescription';
 
 interface UnsyncedRecordRowProps {
   record: UnsyncedRecord;
-  /** A waiting record shows its actions only while expanded; a failed one always does. */
+  /** A pending record shows its actions only while expanded; a failed one always does. */
   isExpanded: boolean;
   onToggle: () => void;
 }

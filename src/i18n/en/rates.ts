@@ -18,6 +18,7 @@ export const rates = {
   removeLabel: 'Remove rate: {{start}}',
   removeTitle: 'Remove the change to {{rate}}?',
   removeMessage: 'The rate from {{date}} goes back to {{rate}} per litre.',
+  removeFromStartMessage: 'The first rate goes back to {{rate}} per litre.',
   remove: 'Remove rate change',
   removed: 'Rate change removed',
 };

@@ -18,6 +18,7 @@ export const rates = {
   removeLabel: 'भाव हटाएँ: {{start}}',
   removeTitle: '{{rate}} वाला बदलाव हटाएँ?',
   removeMessage: '{{date}} से भाव फिर {{rate}} प्रति लीटर हो जाएगा।',
+  removeFromStartMessage: 'शुरुआती भाव फिर {{rate}} प्रति लीटर हो जाएगा।',
   remove: 'भाव का बदलाव हटाएँ',
   removed: 'भाव का बदलाव हटा दिया गया',
 };

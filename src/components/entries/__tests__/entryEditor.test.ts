@@ -9,7 +9,7 @@ import {
   pressControl,
   selectOption,
 } from '@test/actions';
-import { buildEntry, buildRateChange, buildSupplier } from '@test/factories';
+import { buildEntry, buildRateChange, buildSecondSupplier, buildSupplier } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 
 const date = '2027-01-14';
@@ -111,6 +111,37 @@ it.each([
   await pressButton('Save entry');
 
   expect(api.getChanges('entry')).toMatchObject([{ data: { rateMinor, isRateOverridden: true } }]);
+});
+
+it("starts a different rate from the chosen supplier's rate", async () => {
+  await renderApp({ route, suppliers: [buildSupplier(), buildSecondSupplier()] });
+  await pressButton('Supplier');
+  await selectOption('Corner Milk Shop');
+
+  await pressControl('switch', 'Different rate');
+
+  expect(screen.getByLabelText('Rate per litre')).toHaveDisplayValue('72.00');
+});
+
+it('keeps a saved different rate when its switch is turned off and on', async () => {
+  const entry = buildEntry({ date, rateMinor: 7000, isRateOverridden: true });
+  await renderApp({ route, entries: [entry] });
+
+  await pressControl('switch', 'Different rate');
+  await pressControl('switch', 'Different rate');
+
+  expect(screen.getByLabelText('Rate per litre')).toHaveDisplayValue('70.00');
+});
+
+it('keeps a typed different rate when its switch is turned off and on', async () => {
+  await renderApp({ route });
+  await pressControl('switch', 'Different rate');
+  await fillField('Rate per litre', '70');
+
+  await pressControl('switch', 'Different rate');
+  await pressControl('switch', 'Different rate');
+
+  expect(screen.getByLabelText('Rate per litre')).toHaveDisplayValue('70');
 });
 
 it('keeps the stored rate of an edited entry', async () => {

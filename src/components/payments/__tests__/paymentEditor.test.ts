@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
+  doublePressButton,
   fillField,
   pickDate,
   pickDateRange,
@@ -16,7 +17,7 @@ import {
   SECOND_SUPPLIER_ID,
   TODAY,
 } from '@test/factories';
-import { flushUpdates, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 
 const route = '/payment';
 /** Total 900.00. */
@@ -166,11 +167,8 @@ it('refuses a reversed period', async () => {
 it('saves one payment on a double tap', async () => {
   const { api } = await renderApp({ route });
   await fillField('Amount', '500');
-  const saveButton = screen.getByRole('button', { name: 'Save payment' });
 
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
-  await flushUpdates();
+  await doublePressButton('Save payment');
 
   expect(api.getChanges('payment')).toHaveLength(1);
 });
@@ -213,6 +211,38 @@ describe('a saved payment', () => {
 
     expect(api.getChanges('payment')).toMatchObject([
       { id: payment.id, data: { note: 'Private' } },
+    ]);
+  });
+
+  it('returns on Undo after a double tap on Delete', async () => {
+    const { api } = await renderApp(options);
+    await doublePressButton('Delete payment');
+
+    await pressUndo();
+
+    expect(api.getChanges('payment')).toMatchObject([{ data: { note: 'Private' } }]);
+  });
+
+  it('keeps a period with one bound when its note is edited', async () => {
+    const { api } = await renderApp({ ...options, payments: [{ ...payment, periodTo: null }] });
+    await fillField('Note', 'At the gate');
+
+    await pressButton('Save payment');
+
+    expect(api.getChanges('payment')).toMatchObject([
+      { data: { periodFrom: '2027-01-01', periodTo: null } },
+    ]);
+  });
+
+  it('loses both bounds when its period is cleared', async () => {
+    const { api } = await renderApp(options);
+    await pressButton('Period covered');
+    await pressButton('Clear');
+
+    await pressButton('Save payment');
+
+    expect(api.getChanges('payment')).toMatchObject([
+      { data: { periodFrom: null, periodTo: null } },
     ]);
   });
 

@@ -79,6 +79,35 @@ it('keeps the evening quantity when a morning is added', async () => {
   expect(screen.getByLabelText('Evening: Quantity in ml')).toHaveDisplayValue('2,000');
 });
 
+it('keeps the quantity when the only delivery moves to the evening', async () => {
+  const { api } = await renderApp({ route, suppliers: [buildSupplier({ defaultQtyMl: 2000 })] });
+  await selectOption('Evening');
+
+  await pressButton('Save supplier');
+
+  expect(api.getChanges('supplier')).toMatchObject([
+    { data: { sessions: 'evening', defaultQtyMl: 2000, defaultEveningQtyMl: null } },
+  ]);
+});
+
+it("keeps each session's quantity after trying every delivery option", async () => {
+  const supplier = buildSupplier({ sessions: 'both', defaultEveningQtyMl: 750 });
+  await renderApp({ route, suppliers: [supplier] });
+
+  await selectOption('Morning');
+  await selectOption('Evening');
+  await selectOption('Both');
+
+  expect(screen.getByLabelText('Morning: Quantity in ml')).toHaveDisplayValue('1,000');
+  expect(screen.getByLabelText('Evening: Quantity in ml')).toHaveDisplayValue('750');
+});
+
+it("shows the morning's quantity for an evening that has none of its own", async () => {
+  await renderApp({ route, suppliers: [buildSupplier({ sessions: 'both' })] });
+
+  expect(screen.getByLabelText('Evening: Quantity in ml')).toHaveDisplayValue('1,000');
+});
+
 it('removes an archived supplier from Today', async () => {
   await renderApp({ route });
 
