@@ -1,4 +1,4 @@
-import { listExplanations, type BillContext, type BillExplanation } from './billExplanations';
+import type { BillExplanation } from './billExplanations';
 import { groupBy } from './collections';
 
 export interface BillCheck {
@@ -11,14 +11,21 @@ export interface BillCheck {
   otherExplanations: BillExplanation[];
 }
 
+function canCombine(first: BillExplanation, second: BillExplanation): boolean {
+  const causes = [first.cause, second.cause];
+  // `roundedOnce` rounds at the entries' own rates, which `singleRate` replaces.
+  const isContradictory = causes.includes('singleRate') && causes.includes('roundedOnce');
+  return first.cause !== second.cause && !isContradictory;
+}
+
 function findExactPair(
   explanations: BillExplanation[],
   differenceMinor: number,
 ): BillExplanation[] {
   for (const first of explanations) {
     const second = explanations.find(
-      ({ cause, changeMinor }) =>
-        cause !== first.cause && changeMinor + first.changeMinor === differenceMinor,
+      (other) =>
+        canCombine(first, other) && first.changeMinor + other.changeMinor === differenceMinor,
     );
     if (second) {
       return [first, second];
@@ -27,7 +34,7 @@ function findExactPair(
   return [];
 }
 
-/** Returns the variant of each cause that is nearest the difference and has its sign, nearest first. */
+/** Returns each cause's closest variant with the sign of `differenceMinor`, closest first. */
 function selectClosestVariants(
   explanations: BillExplanation[],
   differenceMinor: number,
@@ -41,9 +48,13 @@ function selectClosestVariants(
   );
 }
 
-export function checkBill(context: BillContext, billMinor: number): BillCheck {
-  const differenceMinor = billMinor - context.summary.totalMinor;
-  const explanations = listExplanations(context);
+/** Ranks `explanations` against the difference between the bill and the household's total. */
+export function checkBill(
+  billMinor: number,
+  totalMinor: number,
+  explanations: BillExplanation[],
+): BillCheck {
+  const differenceMinor = billMinor - totalMinor;
   const closest = selectClosestVariants(explanations, differenceMinor);
 
   const exactExplanations = closest.filter(({ changeMinor }) => changeMinor === differenceMinor);

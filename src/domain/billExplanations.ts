@@ -16,7 +16,7 @@ export type BillExplanation = { changeMinor: number } & (
   | { cause: 'earlierBalance' | 'paymentsDeducted' | 'roundedOnce' }
 );
 
-export interface BillContext {
+interface BillContext {
   household: Household;
   supplier: Supplier;
   /** The supplier's summary for the bill's period. */

@@ -13,7 +13,6 @@ import { TextField } from '@/components/ui/TextField';
 import { MAX_BALANCE_MINOR } from '@/domain/balance';
 import { getMonthRange, isLocalDate } from '@/domain/dates';
 import { getPresetRange } from '@/domain/rangePresets';
-import { summarizePeriod } from '@/domain/summary';
 import { findDefaultSupplier } from '@/domain/suppliers';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -42,10 +41,8 @@ export default function CheckBillScreen() {
     return <Redirect href="/" />;
   }
 
-  const summary = summarizePeriod(household, { range, today, supplierId: supplier.id });
-  const bill = createMoneySchema({ maxMinor: MAX_BALANCE_MINOR, allowsZero: true }).safeParse(
-    billText,
-  );
+  const billSchema = createMoneySchema({ maxMinor: MAX_BALANCE_MINOR, allowsZero: true });
+  const bill = billSchema.safeParse(billText);
 
   return (
     <StackScreen
@@ -80,7 +77,7 @@ export default function CheckBillScreen() {
           onChangeText={setBillText}
           error={billText === '' ? undefined : bill.error?.issues[0]?.message}
         />
-        <BillResult context={{ household, supplier, summary, today }} billMinor={bill.data} />
+        <BillResult supplier={supplier} range={range} billMinor={bill.data} />
       </ScrollContent>
     </StackScreen>
   );

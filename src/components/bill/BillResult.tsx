@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FigureCard } from '@/components/ui/FigureCard';
@@ -5,8 +6,13 @@ import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { checkBill } from '@/domain/billCheck';
-import type { BillContext, BillExplanation } from '@/domain/billExplanations';
+import { listExplanations, type BillExplanation } from '@/domain/billExplanations';
+import type { DateRange } from '@/domain/dates';
+import type { Supplier } from '@/domain/records';
+import { summarizePeriod } from '@/domain/summary';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHousehold } from '@/hooks/useHousehold';
+import { useToday } from '@/hooks/useToday';
 
 import { ExplanationRow } from './ExplanationRow';
 
@@ -33,15 +39,27 @@ function ExplanationSection({ title, explanations, isExact = false }: Explanatio
 }
 
 interface BillResultProps {
-  context: BillContext;
+  supplier: Supplier;
+  range: DateRange;
   /** Undefined until a valid total is typed. */
   billMinor: number | undefined;
 }
 
-export function BillResult({ context, billMinor }: BillResultProps) {
+export function BillResult({ supplier, range, billMinor }: BillResultProps) {
   const { t } = useTranslation();
   const { formatLitres, formatMoney, formatTotals } = useFormatter();
-  const { summary } = context;
+  const household = useHousehold();
+  const today = useToday();
+
+  // Both visit every day of `range`, which can span years, so neither may run on each keystroke.
+  const summary = useMemo(
+    () => summarizePeriod(household, { range, today, supplierId: supplier.id }),
+    [household, range, supplier.id, today],
+  );
+  const explanations = useMemo(
+    () => listExplanations({ household, supplier, summary, today }),
+    [household, summary, supplier, today],
+  );
 
   if (billMinor === undefined) {
     return (
@@ -54,8 +72,9 @@ export function BillResult({ context, billMinor }: BillResultProps) {
   }
 
   const { differenceMinor, exactExplanations, combinedExplanations, otherExplanations } = checkBill(
-    context,
     billMinor,
+    summary.totalMinor,
+    explanations,
   );
   const caption = `${t('bill.records')}: ${formatTotals(summary)}`;
   if (differenceMinor === 0) {

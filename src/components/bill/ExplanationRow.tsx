@@ -4,8 +4,11 @@ import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Tile } from '@/components/ui/Tile';
 import type { BillExplanation } from '@/domain/billExplanations';
-import { joinConsecutiveDates } from '@/domain/dates';
+import { joinConsecutiveDates, type LocalDate } from '@/domain/dates';
 import { useFormatter } from '@/hooks/useFormatter';
+
+/** Enough for every other day of a month. */
+const MAX_LISTED_RANGE_COUNT = 16;
 
 const CAUSE_TILES = {
   noDeliveryCharged: { icon: 'close', tone: 'warning' },
@@ -26,13 +29,17 @@ export function ExplanationRow({ explanation, isExact }: ExplanationRowProps) {
   const { formatDateRange, formatMoney } = useFormatter();
   const amount = formatMoney(Math.abs(explanation.changeMinor));
 
+  function formatDates(dates: readonly LocalDate[]): string {
+    const ranges = joinConsecutiveDates(dates);
+    const text = ranges.slice(0, MAX_LISTED_RANGE_COUNT).map(formatDateRange).join(', ');
+    return ranges.length > MAX_LISTED_RANGE_COUNT ? `${text}, …` : text;
+  }
+
   function describeCause(): string {
     switch (explanation.cause) {
       case 'noDeliveryCharged':
-      case 'unloggedDays': {
-        const dates = joinConsecutiveDates(explanation.dates).map(formatDateRange).join(', ');
-        return t(`bill.causes.${explanation.cause}`, { dates });
-      }
+      case 'unloggedDays':
+        return t(`bill.causes.${explanation.cause}`, { dates: formatDates(explanation.dates) });
       case 'singleRate':
         return t('bill.causes.singleRate', { rate: formatMoney(explanation.rateMinor) });
       default:

@@ -8,6 +8,8 @@ import { NavigationRow } from '@/components/ui/NavigationRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import type { DateRange } from '@/domain/dates';
+import { getSupplierName } from '@/domain/suppliers';
+import { useHousehold } from '@/hooks/useHousehold';
 import { useIsCompactLayout } from '@/hooks/useLayout';
 import { useShareStatement } from '@/hooks/useShareStatement';
 import { useSupplierOptions } from '@/hooks/useSupplierOptions';
@@ -20,6 +22,7 @@ interface ShareStatementButtonProps {
 /** A statement is always of one supplier, so that none is sent another's rates. */
 export function ShareStatementButton({ range, supplierId }: ShareStatementButtonProps) {
   const { t } = useTranslation();
+  const household = useHousehold();
   const supplierOptions = useSupplierOptions();
   const shareStatement = useShareStatement();
   const isCompact = useIsCompactLayout();
@@ -54,7 +57,7 @@ export function ShareStatementButton({ range, supplierId }: ShareStatementButton
             {supplierOptions.map(({ value, label }) => (
               <NavigationRow
                 key={value}
-                leading={<SupplierTile name={label} />}
+                leading={<SupplierTile name={getSupplierName(household, value)} />}
                 title={label}
                 onPress={() => shareWithSupplier(value)}
               />

@@ -9,6 +9,7 @@ import {
 } from '@test/factories';
 
 import { checkBill } from '../billCheck';
+import { listExplanations } from '../billExplanations';
 import type { Household } from '../records';
 import { summarizePeriod } from '../summary';
 
@@ -20,7 +21,8 @@ function checkTenDayBill(billMinor: number, records: Partial<Household>, supplie
   const supplier = buildSupplier({ scheduleStartDate: range.from, ...supplierOverrides });
   const household = buildHousehold({ ...records, suppliers: [supplier] });
   const summary = summarizePeriod(household, { range, today: TODAY });
-  return checkBill({ household, supplier, summary, today: TODAY }, billMinor);
+  const explanations = listExplanations({ household, supplier, summary, today: TODAY });
+  return checkBill(billMinor, summary.totalMinor, explanations);
 }
 
 it('explains nothing when the bill matches', () => {
@@ -111,6 +113,13 @@ it('finds rounding once instead of daily', () => {
   const { exactExplanations } = checkTenDayBill(53_625, { entries }, { ratePerLitreMinor: 7150 });
 
   expect(exactExplanations).toEqual([{ cause: 'roundedOnce', changeMinor: -5 }]);
+});
+
+it("does not combine a single rate with the rounding of the entries' own rates", () => {
+  const entries = buildDailyEntries(range.from, range.to, { qtyMl: 750, rateMinor: 7150 });
+
+  // At 60.00 the bill is 450.00 however it is rounded; rounding once at 71.50 saves 0.05.
+  expect(checkTenDayBill(44_995, { entries }).combinedExplanations).toEqual([]);
 });
 
 it('lists a cause of another size apart from the exact one', () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, pickDateRange, pressButton } from '@test/actions';
+import { buildPayment, buildSupplier } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { buildThreeMonthHousehold } from '@test/threeMonthHousehold';
 
@@ -36,4 +37,36 @@ it('shares the statement of the chosen period', async () => {
   expect(services.shareText).toHaveBeenCalledWith(
     expect.stringContaining('15 Nov 2026 – 14 Dec 2026'),
   );
+});
+
+describe('a period of 27 years', () => {
+  async function renderLongPeriod() {
+    const app = await renderApp({
+      route: '/check-bill',
+      suppliers: [buildSupplier({ deliveryWeekdays: [1, 3, 5] })],
+      payments: [buildPayment({ date: '2025-03-10' })],
+    });
+    await pressButton('Period');
+    await pickDateRange('2000-01-01', '2026-12-31');
+    await pressButton('Done');
+    return app;
+  }
+
+  it('lists only the first unlogged dates', async () => {
+    await renderLongPeriod();
+
+    await fillField('Total on the bill', '100');
+
+    expect(screen.getByText(/^3 Jan 2000, .*7 Feb 2000, … not fully logged$/)).toBeOnTheScreen();
+  });
+
+  it("has the year in the statement's dates", async () => {
+    const { services } = await renderLongPeriod();
+
+    await pressButton('Share my records');
+
+    expect(services.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('10 Mar 2025: ₹500.00'),
+    );
+  });
 });

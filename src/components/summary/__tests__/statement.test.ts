@@ -1,5 +1,13 @@
+import { screen } from '@testing-library/react-native';
+
 import { pressButton } from '@test/actions';
-import { buildDailyEntries, buildEntry, buildPayment, buildSupplier } from '@test/factories';
+import {
+  buildDailyEntries,
+  buildEntry,
+  buildPayment,
+  buildSecondSupplier,
+  buildSupplier,
+} from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { buildThreeMonthHousehold } from '@test/threeMonthHousehold';
 
@@ -66,4 +74,13 @@ it('shares in Hindi on a Hindi phone', async () => {
   await pressButton('शेयर करें');
 
   expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining('1–5 जन.: रोज़ 1 ली'));
+});
+
+it("takes an archived supplier's initials from its name alone", async () => {
+  const archivedSupplier = buildSecondSupplier({ name: 'Ramu', active: false });
+  await renderApp({ route, suppliers: [buildSupplier(), archivedSupplier] });
+
+  await pressButton('Share as text');
+
+  expect(screen.getByText('R', { includeHiddenElements: true })).toBeOnTheScreen();
 });
