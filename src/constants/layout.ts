@@ -1,5 +1,5 @@
 /** Steps of the 4-point grid. */
-export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { hero: 20, card: 16, control: 12, pill: 999 } as const;
 

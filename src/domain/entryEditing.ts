@@ -70,8 +70,8 @@ export function findReplacedEntry(
 }
 
 /**
- * Returns the rate of an entry at `key` that has no override. A delivery keeps its stored rate while
- * supplier and date stay the same; otherwise the rate in force applies.
+ * Returns the rate of an entry at `key` that has no override. A delivery keeps its stored rate
+ * while supplier and date stay the same; otherwise the rate in force applies.
  */
 export function getUsualRateMinor(
   household: Household,

@@ -6,7 +6,7 @@ import { buildUsualEntry, getScheduledSessions } from './schedule';
 
 export const MAX_FILL_DAY_COUNT = 92;
 
-const MISSED_DAYS_WINDOW = 31;
+const LOOKBACK_DAY_COUNT = 31;
 
 /** Returns the usual entry for each expected delivery of the recent past that has no entry. */
 export function listMissedEntries(
@@ -14,13 +14,13 @@ export function listMissedEntries(
   today: LocalDate,
   supplierId?: string,
 ): EntryData[] {
-  const range = { from: addDays(today, -MISSED_DAYS_WINDOW), to: addDays(today, -1) };
+  const range = { from: addDays(today, -LOOKBACK_DAY_COUNT), to: addDays(today, -1) };
   return summarizeDays(household, { range, today, supplierId }).flatMap(
     (day) => day.missingEntries,
   );
 }
 
-/** As `listMissedEntries` for any range, by the weekly pattern alone: `scheduleStartDate` is ignored. */
+/** As `listMissedEntries` for any `range`, by the weekly pattern, ignoring `scheduleStartDate`. */
 export function listUnloggedEntries(
   household: Household,
   suppliers: readonly Supplier[],

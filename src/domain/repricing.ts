@@ -18,7 +18,7 @@ export function findNextRateChange(
   );
 }
 
-/** Applies `change` to saved entries, up to the next rate change. A rate set by hand stays. */
+/** Applies `change` to saved entries, up to the next rate change. An overridden rate stays. */
 export function planRepricing(household: Household, change: RateChangeData): Repricing {
   const nextChange = findNextRateChange(household, change);
   const lastDate = nextChange ? addDays(nextChange.effectiveFrom, -1) : MAX_DATE;
@@ -34,7 +34,7 @@ export function planRepricing(household: Household, change: RateChangeData): Rep
   };
 }
 
-/** Returns the rate that takes the place of `change` once it is removed. */
+/** Returns the rate that replaces `change` once it is removed. */
 export function getPrecedingRateMinor(
   { rateChanges }: Household,
   supplier: Supplier,

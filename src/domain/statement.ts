@@ -11,7 +11,7 @@ export interface DayRun {
 
 export type RateTotals = EntryTotals & { rateMinor: number };
 
-/** Joins consecutive days of equal status and quantity. Days without a delivery due are left out. */
+/** Joins consecutive days of equal status and quantity. Omits days with the status `empty`. */
 export function joinEqualDays(days: readonly DaySummary[]): DayRun[] {
   const runs: DayRun[] = [];
   for (const { date, status, totalMl } of days.filter((day) => day.status !== 'empty')) {

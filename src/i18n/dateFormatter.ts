@@ -8,6 +8,7 @@ import {
   getMonth,
   getMonthRange,
   getYear,
+  isSameRange,
   type DateRange,
   type LocalDate,
   type Month,
@@ -104,8 +105,7 @@ export function createDateFormatter(
   }
 
   function formatPeriod(range: DateRange): string {
-    const monthRange = getMonthRange(getMonth(range.from));
-    const isWholeMonth = range.from === monthRange.from && range.to === monthRange.to;
+    const isWholeMonth = isSameRange(range, getMonthRange(getMonth(range.from)));
     return isWholeMonth ? applyPatternWithYear(range.from, 'MMMM') : formatDateRange(range);
   }
 

@@ -30,14 +30,14 @@ export default function SyncStatusScreen() {
   }
 
   const failedRecords = records.filter((record) => record.syncState === 'failed');
-  const waitingRecords = records.filter((record) => record.syncState === 'pending');
+  const pendingRecords = records.filter((record) => record.syncState === 'pending');
 
   function renderGroupHeader(syncState: string) {
     if (syncState === 'failed') {
       return <SectionHeader title={t('sync.failedSection')} />;
     }
     return (
-      <SectionHeader title={t('sync.waitingSection')} detail={String(waitingRecords.length)} />
+      <SectionHeader title={t('sync.waitingSection')} detail={String(pendingRecords.length)} />
     );
   }
 
@@ -54,7 +54,7 @@ export default function SyncStatusScreen() {
       }
     >
       <GroupedList
-        items={[...failedRecords, ...waitingRecords]}
+        items={[...failedRecords, ...pendingRecords]}
         getGroupKey={(record) => record.syncState}
         renderGroupHeader={renderGroupHeader}
         renderRow={(record) => (

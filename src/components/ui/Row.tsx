@@ -9,7 +9,7 @@ import { useIsLargeTextLayout } from '@/hooks/useLayout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type ControlProps = Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'disabled'>;
+type ControlProps = Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked'>;
 
 export interface RowProps extends ControlProps {
   title: string;

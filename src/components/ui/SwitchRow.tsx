@@ -1,7 +1,7 @@
 import { Row, type RowProps } from './Row';
 import { SwitchIndicator } from './SwitchIndicator';
 
-interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leading' | 'disabled'> {
+interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leading'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }

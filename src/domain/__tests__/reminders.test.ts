@@ -22,7 +22,7 @@ const DAILY_ONLY = buildReminderSettings({ enabled: true });
 const EVENING_ONLY = buildReminderSettings({ eveningEnabled: true });
 const DAILY_AND_EVENING = buildReminderSettings({ enabled: true, eveningEnabled: true });
 
-function planAt(time: string, records: Partial<Household>) {
+function planRemindersAt(time: string, records: Partial<Household>) {
   return planReminders(buildHousehold(records), toInstant(TODAY, time));
 }
 
@@ -30,7 +30,7 @@ describe('the daily reminder', () => {
   const settings = DAILY_ONLY;
 
   it('is due at morningTime, with an id from its date and kind', () => {
-    const [firstReminder] = planAt('07:00', { settings });
+    const [firstReminder] = planRemindersAt('07:00', { settings });
 
     expect(firstReminder).toEqual({
       id: '2027-01-23_daily',
@@ -41,7 +41,7 @@ describe('the daily reminder', () => {
   });
 
   it.each(['08:00', '08:01'])('starts tomorrow when planned at %s', (time) => {
-    const [firstReminder] = planAt(time, { settings });
+    const [firstReminder] = planRemindersAt(time, { settings });
 
     expect(firstReminder?.date).toBe(TOMORROW);
   });
@@ -49,7 +49,10 @@ describe('the daily reminder', () => {
   it.each(['delivered', 'no_delivery'] as const)(
     'starts tomorrow when today has a %s entry',
     (status) => {
-      const [firstReminder] = planAt('07:00', { settings, entries: [buildEntry({ status })] });
+      const [firstReminder] = planRemindersAt('07:00', {
+        settings,
+        entries: [buildEntry({ status })],
+      });
 
       expect(firstReminder?.date).toBe(TOMORROW);
     },
@@ -58,15 +61,19 @@ describe('the daily reminder', () => {
   it('starts tomorrow when one of two expected deliveries is logged', () => {
     const suppliers = [buildSupplier({ sessions: 'both' })];
 
-    const [firstReminder] = planAt('07:00', { settings, suppliers, entries: [buildEntry()] });
+    const [firstReminder] = planRemindersAt('07:00', {
+      settings,
+      suppliers,
+      entries: [buildEntry()],
+    });
 
     expect(firstReminder?.date).toBe(TOMORROW);
   });
 
   it("is planned again after today's only entry is deleted", () => {
-    const planWithEntry = planAt('07:00', { settings, entries: [buildEntry()] });
+    const planWithEntry = planRemindersAt('07:00', { settings, entries: [buildEntry()] });
 
-    const planAfterDeletion = planAt('07:30', { settings, entries: [] });
+    const planAfterDeletion = planRemindersAt('07:30', { settings, entries: [] });
 
     expect(planAfterDeletion).toEqual([expect.objectContaining({ date: TODAY }), ...planWithEntry]);
   });
@@ -78,7 +85,11 @@ describe('the evening reminder', () => {
   it('is due at eveningTime when the morning is logged and the evening is expected', () => {
     const suppliers = [buildSupplier({ sessions: 'both' })];
 
-    const [firstReminder] = planAt('09:00', { settings, suppliers, entries: [buildEntry()] });
+    const [firstReminder] = planRemindersAt('09:00', {
+      settings,
+      suppliers,
+      entries: [buildEntry()],
+    });
 
     expect(firstReminder).toEqual({
       id: '2027-01-23_evening',
@@ -91,7 +102,11 @@ describe('the evening reminder', () => {
   it("is due today when another supplier's delivery is not logged", () => {
     const suppliers = [buildSupplier(), buildSecondSupplier({ deliveryWeekdays: [6] })];
 
-    const [firstReminder] = planAt('09:00', { settings, suppliers, entries: [buildEntry()] });
+    const [firstReminder] = planRemindersAt('09:00', {
+      settings,
+      suppliers,
+      entries: [buildEntry()],
+    });
 
     expect(firstReminder?.date).toBe(TODAY);
   });
@@ -100,7 +115,7 @@ describe('the evening reminder', () => {
     const suppliers = [buildSupplier({ sessions: 'both' })];
     const entries = [buildEntry(), buildEntry({ session: 'evening', status: 'no_delivery' })];
 
-    const [firstReminder] = planAt('19:00', { settings, suppliers, entries });
+    const [firstReminder] = planRemindersAt('19:00', { settings, suppliers, entries });
 
     expect(firstReminder?.date).toBe(TOMORROW);
   });
@@ -108,7 +123,7 @@ describe('the evening reminder', () => {
 
 describe('the plan', () => {
   it('has two reminders a day for 30 local days', () => {
-    const reminders = planAt('05:00', { settings: DAILY_AND_EVENING });
+    const reminders = planRemindersAt('05:00', { settings: DAILY_AND_EVENING });
 
     expect(reminders).toHaveLength(60);
     expect(reminders.at(-1)?.id).toBe('2027-02-21_evening');
@@ -117,7 +132,7 @@ describe('the plan', () => {
   it('has only the dates with an expected delivery', () => {
     const suppliers = [buildSupplier({ deliveryWeekdays: [1], scheduleStartDate: '2027-02-01' })];
 
-    const reminders = planAt('07:00', { settings: DAILY_AND_EVENING, suppliers });
+    const reminders = planRemindersAt('07:00', { settings: DAILY_AND_EVENING, suppliers });
 
     const dates = new Set(reminders.map(({ date }) => date));
     expect([...dates]).toEqual(['2027-02-01', '2027-02-08', '2027-02-15']);
@@ -126,17 +141,17 @@ describe('the plan', () => {
   it('is empty when the only supplier is archived', () => {
     const suppliers = [buildSupplier({ active: false })];
 
-    expect(planAt('07:00', { settings: DAILY_AND_EVENING, suppliers })).toEqual([]);
+    expect(planRemindersAt('07:00', { settings: DAILY_AND_EVENING, suppliers })).toEqual([]);
   });
 
   it('is empty when both reminders are off', () => {
     const settings = buildReminderSettings({ enabled: false, eveningEnabled: false });
 
-    expect(planAt('07:00', { settings })).toEqual([]);
+    expect(planRemindersAt('07:00', { settings })).toEqual([]);
   });
 
   it('is empty before onboarding', () => {
-    expect(planAt('07:00', { settings: null })).toEqual([]);
+    expect(planRemindersAt('07:00', { settings: null })).toEqual([]);
   });
 });
 

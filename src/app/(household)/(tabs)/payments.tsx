@@ -37,7 +37,7 @@ export default function PaymentsScreen() {
     currency,
     locale,
   });
-  const isNarrowed = query !== '' || countActiveFilters(filter) > 0;
+  const isFiltered = query !== '' || countActiveFilters(filter) > 0;
 
   function toggleSearch() {
     setIsSearchOpen(!isSearchOpen);
@@ -66,7 +66,7 @@ export default function PaymentsScreen() {
       total={formatMoney(sumPayments(results))}
     />
   );
-  const emptyState = isNarrowed ? (
+  const emptyState = isFiltered ? (
     <EmptyState
       isInline
       icon="search-outline"
@@ -108,7 +108,7 @@ export default function PaymentsScreen() {
       )}
       <PaymentList
         payments={results}
-        header={isNarrowed ? resultTotal : <BalanceCards />}
+        header={isFiltered ? resultTotal : <BalanceCards />}
         emptyState={emptyState}
       />
     </TabScreen>
