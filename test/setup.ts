@@ -15,7 +15,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('crypto').randomBytes }));
-jest.mock('expo-haptics');
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+}));
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
 
 beforeEach(async () => {

@@ -10,6 +10,7 @@ export const sizes = {
   row: 52,
   chip: 36,
   tile: 40,
+  compactTile: 32,
   stepper: 48,
 } as const;
 

@@ -8,6 +8,7 @@ import { Path, Svg } from 'react-native-svg';
 import { Bottle } from '@/components/ui/Bottle';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
+import { useIsShortLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { LanguageButton } from './LanguageButton';
@@ -22,12 +23,13 @@ export function BrandHeader() {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const isShort = useIsShortLayout();
   const isFocused = useIsFocused();
 
   return (
     <View style={[styles.header, { backgroundColor: colors.hero, paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
-      <View style={styles.brand}>
+      <View style={[styles.brand, isShort && styles.shortBrand]}>
         <View style={styles.language}>
           <LanguageButton />
         </View>
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
     paddingTop: 44,
     paddingBottom: spacing.lg,
   },
+  shortBrand: { paddingTop: spacing.md, paddingBottom: 0 },
   language: { position: 'absolute', top: spacing.xs, right: spacing.lg },
   name: { marginTop: spacing.sm },
   waves: { marginBottom: -1 },

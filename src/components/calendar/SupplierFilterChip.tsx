@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
 import { OptionSheet } from '@/components/ui/OptionSheet';
+import { useIsCompactLayout } from '@/hooks/useLayout';
 import { useSupplierFilterOptions } from '@/hooks/useSupplierOptions';
 
 interface SupplierFilterChipProps {
@@ -13,13 +14,14 @@ interface SupplierFilterChipProps {
 export function SupplierFilterChip({ value, onChange }: SupplierFilterChipProps) {
   const { t } = useTranslation();
   const options = useSupplierFilterOptions();
+  const isCompact = useIsCompactLayout();
   const [isOpen, setIsOpen] = useState(false);
   const label = options.find((option) => option.value === value)?.label ?? t('common.supplier');
 
   return (
     <>
       <Chip
-        label={label}
+        label={isCompact && !value ? t('common.all') : label}
         trailingIcon="chevron-down"
         isSelected={value !== undefined}
         onPress={() => setIsOpen(true)}

@@ -1,4 +1,5 @@
 import type { TextVariant } from '@/constants/typography';
+import { useIsCompactLayout } from '@/hooks/useLayout';
 
 import { Text, type TextProps } from './Text';
 
@@ -15,9 +16,11 @@ interface FigureProps extends Pick<TextProps, 'color' | 'align'> {
 
 /** A large amount on one line. */
 export function Figure({ children, ...textProps }: FigureProps) {
+  const isCompact = useIsCompactLayout();
+
   return (
     <Text
-      variant={getFigureVariant(children)}
+      variant={isCompact ? 'heading' : getFigureVariant(children)}
       numberOfLines={1}
       adjustsFontSizeToFit
       {...textProps}

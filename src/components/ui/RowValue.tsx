@@ -5,7 +5,7 @@ import type { ColorName } from '@/constants/colors';
 import { Text } from './Text';
 
 /** A longer caption wraps, so that it does not squeeze the row's title. */
-const MAX_CAPTION_WIDTH = 124;
+const MAX_CAPTION_WIDTH_RATIO = 0.33;
 
 interface RowValueProps {
   value: string;
@@ -16,7 +16,7 @@ interface RowValueProps {
 
 /** A right-aligned figure for a row's `trailing`. */
 export function RowValue({ value, caption, variant = 'bodyStrong', color }: RowValueProps) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.column}>
@@ -28,7 +28,7 @@ export function RowValue({ value, caption, variant = 'bodyStrong', color }: RowV
           variant="caption"
           color="textMuted"
           align="right"
-          style={{ maxWidth: MAX_CAPTION_WIDTH * fontScale }}
+          style={{ maxWidth: width * MAX_CAPTION_WIDTH_RATIO * fontScale }}
         >
           {caption}
         </Text>

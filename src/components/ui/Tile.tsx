@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { tones, type Tone } from '@/constants/colors';
 import { radii, sizes } from '@/constants/layout';
-import { useIsLargeTextLayout } from '@/hooks/useLayout';
+import { useIsCompactLayout, useIsLargeTextLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -18,6 +18,7 @@ interface TileProps {
 /** The tinted square that leads a row. It is decoration, so it makes way for large text. */
 export function Tile({ icon, initials, tone = 'primary' }: TileProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const isLargeText = useIsLargeTextLayout();
   const { foreground, background } = tones[tone];
 
@@ -25,11 +26,19 @@ export function Tile({ icon, initials, tone = 'primary' }: TileProps) {
     return null;
   }
   return (
-    <View aria-hidden style={[styles.tile, { backgroundColor: colors[background] }]}>
+    <View
+      aria-hidden
+      style={[styles.tile, isCompact && styles.compact, { backgroundColor: colors[background] }]}
+    >
       {icon ? (
         <Icon name={icon} color={foreground} />
       ) : (
-        <Text variant="bodyStrong" color={foreground} allowFontScaling={false} numberOfLines={1}>
+        <Text
+          variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+          color={foreground}
+          allowFontScaling={false}
+          numberOfLines={1}
+        >
           {initials}
         </Text>
       )}
@@ -45,4 +54,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  compact: { width: sizes.compactTile, height: sizes.compactTile, borderRadius: radii.control - 2 },
 });

@@ -19,6 +19,7 @@ export const common = {
   today: 'Today',
   yesterday: 'Yesterday',
   supplier: 'Supplier',
+  all: 'All',
   allSuppliers: 'All suppliers',
   archivedSupplier: '{{name}} (archived)',
   noDelivery: 'No delivery',

@@ -2,11 +2,11 @@ export const privacy = {
   title: 'Privacy',
   stored: {
     title: 'What is stored',
-    body: 'Your e-mail address, suppliers, rates, entries, payments, notes, currency and reminder times. A password is stored only in a scrambled form that can’t be read back. To stop misuse, sign-in attempts are counted for about a day by e-mail and internet address.',
+    body: 'Your e-mail address, suppliers, rates, entries, payments, notes, currency and reminder times, and when you signed in. A deleted record leaves only a marker, so that your other phones delete it too. A password is stored only in a scrambled form that can’t be read back. To stop misuse, sign-in attempts are counted for about a day by e-mail and internet address, and the server logs its requests.',
   },
   access: {
     title: 'Who can see it',
-    body: 'Your records are kept on Milkslate’s server and open only on phones signed in to your account. They travel encrypted. Suppliers see only what you share yourself, and your records are never given to advertisers.',
+    body: 'Your records travel encrypted to Milkslate’s server. Only phones signed in to your account, and the people who run that server, can read them. Suppliers see only what you share yourself, and your records are never given to advertisers.',
   },
   device: {
     title: 'On this phone',

@@ -19,6 +19,7 @@ export const common = {
   today: 'आज',
   yesterday: 'कल',
   supplier: 'दूधवाला',
+  all: 'सभी',
   allSuppliers: 'सभी दूधवाले',
   archivedSupplier: '{{name}} (आर्काइव)',
   noDelivery: 'दूध नहीं आया',
