@@ -38,7 +38,8 @@ const servers: PlaywrightTestConfig['webServer'] = [
     name: 'App',
     cwd: 'dev',
     command: [
-      'npx expo export --platform web',
+      // Without --clear, Metro's cache keeps the API address of an earlier export.
+      'npx expo export --platform web --clear',
       `node ../e2e/support/serveApp.js dist ${new URL(APP_URL).port}`,
     ].join(' && '),
     env: { EXPO_PUBLIC_API_URL: API_URL },

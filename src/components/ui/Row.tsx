@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
 const columnStyles = StyleSheet.create({
   row: { flexWrap: 'nowrap' },
   text: { flex: 1 },
-  trailing: { maxWidth: '50%' },
+  trailing: { maxWidth: '54%' },
 });
 
 /** A value that does not fit beside the text moves to a line of its own. */
